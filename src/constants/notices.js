@@ -1,0 +1,30 @@
+export const APP_NAME = 'Running Objection';
+
+export const NOTICES = [
+  {
+    title: 'Teaching hypotheticals',
+    text: 'The scenarios are simplified teaching hypotheticals, not predictions of real rulings and not legal advice. Everyone in them is fictional.',
+  },
+  {
+    title: 'Texas rules',
+    text: 'The content is based on the Texas Rules of Evidence and the Texas Family Code as understood in January 2027. Recent amendments may be missing.',
+  },
+  {
+    title: 'No attorney has reviewed it',
+    text: 'The scenarios, rulings and bench card were written and checked by AI models. Read the current rule or case before you rely on it in court.',
+  },
+  {
+    title: 'Privacy',
+    text: 'The app works offline, has no account and collects no data. Progress leaves this device only when you export it, so export a backup before you change phones.',
+  },
+];
+
+export const LICENSES = [
+  { name: 'Lora and Lato typefaces', license: 'SIL Open Font License 1.1' },
+  { name: 'Material Design Icons, by Pictogrammers', license: 'Apache License 2.0' },
+  { name: 'jsdiff', license: 'BSD 3-Clause License' },
+  {
+    name: 'React, React Native, React Native for Web, Expo, React Navigation, Reanimated, Worklets, Screens, Safe Area Context, SVG, Swipe List View, Async Storage, Zustand, Luxon, Valibot and fastest-levenshtein',
+    license: 'MIT License',
+  },
+];

@@ -1,0 +1,26 @@
+import { AccessibilityInfo, Platform } from 'react-native';
+
+const IS_WEB = Platform.OS === 'web';
+
+// Phones do not report the screen reader's focus; the last pressed control stands for it.
+let lastPressedRef = null;
+
+export const recordPressedControl = (controlRef) => {
+  lastPressedRef = controlRef;
+};
+
+export const getFocusedRef = () => (IS_WEB ? { current: document.activeElement } : lastPressedRef);
+
+/** Moves keyboard or screen reader focus to the view of `viewRef`, unless it is already inside. */
+export const moveFocus = (viewRef) => {
+  const view = viewRef?.current;
+  if (!view) return;
+  if (!IS_WEB) AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+  else if (!view.contains(document.activeElement)) view.focus({ preventScroll: true });
+};
+
+/** True in a desktop browser, where focusing a text field raises no on-screen keyboard. */
+export const hasFinePointer = () => IS_WEB && window.matchMedia('(pointer: fine)').matches;
+
+/** Lets a keyboard scroll a region that holds no control. */
+export const SCROLL_REGION_PROPS = IS_WEB ? { tabIndex: 0 } : {};
