@@ -1,0 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as Speech from 'expo-speech';
+import { clockService } from './clockService';
+import { deviceService } from './deviceService';
+import { fileService } from './fileService';
+import { tabLockService } from './tabLockService';
+
+/** Returns the real outside dependencies of the app. */
+export const createServices = () => ({
+  storage: AsyncStorage,
+  speechEngine: Speech,
+  files: fileService,
+  clock: clockService,
+  device: deviceService,
+  tabLock: tabLockService,
+  random: Math.random,
+  // On the web, the dynamic import makes the bank a chunk that loads after the first screen.
+  loadBankContent: async () => (await import('./bankService')).getBankContent(),
+});

@@ -1,0 +1,38 @@
+import { getLocalDay, getNextMidnightMs } from '../domain/calendar';
+import { addDocket, findDocket } from '../domain/docket';
+import { selectDocketItemIds } from '../domain/docketBuilder';
+
+const MS_PER_MINUTE = 60000;
+
+export const createDocketSlice = ({ set, get, clock, random }) => {
+  const buildDocketIfMissing = () => {
+    const { bank, attempts, groundStats, docketState, today, commitState } = get();
+    const docket = findDocket(docketState, today);
+    // An update of the app can retire one of today's items.
+    if (
+      docket?.scenarioIds.length > 0 &&
+      docket.scenarioIds.every((id) => bank.scenariosById.has(id))
+    )
+      return;
+    const scenarioIds = selectDocketItemIds({ bank, attempts, groundStats, today, random });
+    commitState({ docketState: addDocket(docketState, { day: today, scenarioIds }) });
+  };
+
+  return {
+    today: null,
+    timeZone: null,
+    minutesUntilMidnight: null,
+
+    /** Turns the day over if needed. Returns the milliseconds until the next whole minute. */
+    refreshToday: () => {
+      const nowMs = clock.getNowMs();
+      const timeZone = clock.getTimeZone();
+      const minutesUntilMidnight = Math.ceil(
+        (getNextMidnightMs(nowMs, timeZone) - nowMs) / MS_PER_MINUTE,
+      );
+      set({ today: getLocalDay(nowMs, timeZone), timeZone, minutesUntilMidnight });
+      if (get().bank) buildDocketIfMissing();
+      return MS_PER_MINUTE - (nowMs % MS_PER_MINUTE);
+    },
+  };
+};

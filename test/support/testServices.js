@@ -1,0 +1,38 @@
+import { createFakeSpeechEngine } from '../../dev/fakeSpeechEngine';
+import { createMemoryStorage } from '../../dev/memoryStorage';
+import { createSeededRandom } from '../../dev/seededRandom';
+import { fixtureContent } from '../fixtures/fixtureBank';
+
+export const START_MS = Date.parse('2027-01-07T18:00:00Z');
+export const MS_PER_DAY = 86400000;
+
+let seed = 0;
+
+/** A clock that moves only when a test changes `nowMs`, `monotonicMs` or `timeZone`. */
+export const createManualClock = (nowMs = START_MS) => {
+  const clock = {
+    nowMs,
+    monotonicMs: 0,
+    timeZone: 'America/Chicago',
+    getNowMs: () => clock.nowMs,
+    getMonotonicMs: () => clock.monotonicMs,
+    getTimeZone: () => clock.timeZone,
+  };
+  return clock;
+};
+
+export const createTestServices = (overrides) => ({
+  storage: createMemoryStorage(),
+  speechEngine: createFakeSpeechEngine(),
+  files: { exportFile: jest.fn(), pickFile: jest.fn() },
+  clock: createManualClock(),
+  device: {
+    subscribeToForeground: jest.fn(() => () => {}),
+    keepScreenAwake: () => () => {},
+    playHaptic: jest.fn(),
+  },
+  tabLock: { acquireLock: async () => {} },
+  random: createSeededRandom((seed += 1)),
+  loadBankContent: async () => fixtureContent,
+  ...overrides,
+});
