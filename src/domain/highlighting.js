@@ -3,27 +3,30 @@ import { getScenarioRows } from './bank';
 
 // A highlighted row is `{ speaker, spans }`, and a span is `{ text, isHighlighted }`.
 
-/** Returns the row that holds the key phrase, and the decision line if that is another row. */
+/** Keeps the rows for which `isMarked(rowIndex)`, a marked answer's question, and the decision line. */
+const selectRows = (rows, isMarked) =>
+  rows.filter(
+    (_, index) =>
+      isMarked(index) ||
+      index === rows.length - 1 ||
+      (rows[index + 1].speaker === 'A' && index > 0 && isMarked(index + 1)),
+  );
+
+/** Returns the rows that show the key phrase and the decision line. */
 export const highlightKeyPhrase = (scenario) => {
   const { keyPhrase } = scenario;
   const rows = getScenarioRows(scenario);
   const keyRow = rows.findLast((row) => row.text.includes(keyPhrase));
-  return rows
-    .filter((row) => row === keyRow || row === rows.at(-1))
-    .map((row) => {
-      const { speaker, text } = row;
-      if (row !== keyRow) return { speaker, spans: [{ text, isHighlighted: false }] };
-      const startIndex = text.indexOf(keyPhrase);
-      const texts = [
-        text.slice(0, startIndex),
-        keyPhrase,
-        text.slice(startIndex + keyPhrase.length),
-      ];
-      return {
-        speaker,
-        spans: texts.map((part, index) => ({ text: part, isHighlighted: index === 1 })),
-      };
-    });
+  return selectRows(rows, (index) => rows[index] === keyRow).map((row) => {
+    const { speaker, text } = row;
+    if (row !== keyRow) return { speaker, spans: [{ text, isHighlighted: false }] };
+    const startIndex = text.indexOf(keyPhrase);
+    const texts = [text.slice(0, startIndex), keyPhrase, text.slice(startIndex + keyPhrase.length)];
+    return {
+      speaker,
+      spans: texts.map((part, index) => ({ text: part, isHighlighted: index === 1 })),
+    };
+  });
 };
 
 const splitWords = (row) => row.text.split(' ');
@@ -57,7 +60,5 @@ export const highlightDifferences = (twins) => {
   });
   const isChanged = (rowIndex) =>
     highlightedTwins.some((rows) => rows[rowIndex]?.spans.some((span) => span.isHighlighted));
-  return highlightedTwins.map((rows) =>
-    rows.filter((_, rowIndex) => isChanged(rowIndex) || rowIndex === rows.length - 1),
-  );
+  return highlightedTwins.map((rows) => selectRows(rows, isChanged));
 };

@@ -10,7 +10,7 @@ export const getCorrectRatio = (attempts) =>
     ? null
     : attempts.filter((attempt) => attempt.correct).length / attempts.length;
 
-const getMedian = (values) => {
+export const getMedian = (values) => {
   if (values.length === 0) return null;
   const sorted = Float64Array.from(values).sort();
   const middle = (sorted.length - 1) / 2;

@@ -1,0 +1,20 @@
+import { createContext, useContext, useId, useLayoutEffect } from 'react';
+
+export const OverlayContext = createContext(null);
+
+/**
+ * Draws `children` in OverlayHost, above the navigator. A native Modal is avoided because it can
+ * make Android report that the app lost focus, which pauses a round. `children` get no navigation
+ * context, and must hold the state of their own text fields.
+ */
+const Overlay = ({ label, role = 'dialog', alignment, onDismiss, children }) => {
+  const id = useId();
+  const { putOverlay, removeOverlay } = useContext(OverlayContext);
+  useLayoutEffect(() => {
+    putOverlay(id, { label, role, alignment, onDismiss, children });
+  });
+  useLayoutEffect(() => () => removeOverlay(id), [id, removeOverlay]);
+  return null;
+};
+
+export default Overlay;

@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+import { EXAMINATION_LABELS, TOPIC_LABELS } from '../../constants/labels';
+import { getBriefing, getRecordLines } from '../../domain/transcript';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useActions, useAppStore, useBank } from '../../hooks/useAppStore';
+import { commonStyles, SCREEN_PADDING } from '../../styles/commonStyles';
+
+import { joinDetails } from '../../utils/format';
+import Callout from '../common/Callout';
+import ProgressBar from '../common/ProgressBar';
+import Transcript from './Transcript';
+
+/** The progress bar, the context and the transcript so far. */
+const Proceedings = ({ round, player: { itemIndex, phase }, lines }) => {
+  const bank = useBank();
+  const isSpoken = useAppStore((state) => state.narrationStatus !== 'off');
+  const { finishLine } = useActions();
+  const { topic, examinationType, clientText, contextText } = getBriefing(bank, round, itemIndex);
+  const isHearing = round.mode === 'hearing';
+  const itemCount = round.itemIds.length;
+  const ratio = isHearing
+    ? lines.length / getRecordLines(bank, round, itemCount).length
+    : itemIndex / itemCount;
+  const briefingText = `${clientText} ${contextText}`;
+
+  useAnnouncement(!isSpoken && (lines.at(-1)?.text ?? briefingText));
+
+  return (
+    <View style={[commonStyles.column, styles.container]}>
+      <ProgressBar label="Round progress" ratio={ratio} />
+      <View role="log" aria-label="Transcript" style={styles.record}>
+        <Transcript
+          key={isHearing ? round.id : itemIndex}
+          briefing={
+            <Callout
+              tone="info"
+              title={joinDetails(TOPIC_LABELS[topic], EXAMINATION_LABELS[examinationType])}
+            >
+              {briefingText}
+            </Callout>
+          }
+          lines={lines}
+          isLastLineCurrent={phase !== 'revealing'}
+          onPress={finishLine}
+        />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: {
+    flex: 1,
+    gap: 10,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingTop: 12,
+    paddingBottom: 4,
+  },
+  record: { flex: 1, gap: 10 },
+});
+
+export default Proceedings;

@@ -1,0 +1,64 @@
+import { useCallback, useRef } from 'react';
+import { View } from 'react-native';
+import { SwipeListView } from 'react-native-swipe-list-view';
+import { createStylesHook } from '../../hooks/useTheme';
+import { commonStyles, SCREEN_PADDING } from '../../styles/commonStyles';
+import Icon from '../common/Icon';
+import RoundRow from './RoundRow';
+
+const DELETE_SWIPE_DISTANCE = 80;
+
+/** A virtualized list of rounds. Swiping a row left calls `onDelete`, like its button. */
+const RoundList = ({ rounds, onOpen, onDelete }) => {
+  const styles = useStyles();
+  // With a mouse, the end of a drag is also a click on the row.
+  const isSwipingRef = useRef(false);
+  const openRound = useCallback((round) => isSwipingRef.current || onOpen(round), [onOpen]);
+
+  const finishSwipe = (roundId, { translateX }) => {
+    setTimeout(() => {
+      isSwipingRef.current = false;
+    });
+    if (translateX < -DELETE_SWIPE_DISTANCE) onDelete(rounds.find(({ id }) => id === roundId));
+  };
+
+  return (
+    <SwipeListView
+      data={rounds}
+      keyExtractor={(round) => round.id}
+      contentContainerStyle={[commonStyles.column, styles.content]}
+      swipeRowStyle={styles.row}
+      initialNumToRender={11}
+      windowSize={5}
+      disableRightSwipe
+      closeOnRowPress={false}
+      recalculateHiddenLayout
+      useNativeDriver={false}
+      swipeGestureBegan={() => {
+        isSwipingRef.current = true;
+      }}
+      swipeGestureEnded={finishSwipe}
+      renderItem={({ item }) => <RoundRow round={item} onOpen={openRound} onDelete={onDelete} />}
+      renderHiddenItem={() => (
+        <View style={styles.deleteBackground}>
+          <Icon name="delete" color="error" />
+        </View>
+      )}
+    />
+  );
+};
+
+const useStyles = createStylesHook((colors) => ({
+  content: { paddingHorizontal: SCREEN_PADDING, paddingVertical: 12 },
+  row: { marginBottom: 8 },
+  deleteBackground: {
+    flex: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: 24,
+    borderRadius: 12,
+    backgroundColor: colors.errorTint,
+  },
+}));
+
+export default RoundList;

@@ -1,0 +1,40 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { Platform } from 'react-native';
+import { useActions, useAppStore, useBank } from '../../hooks/useAppStore';
+import SwitchRow from '../common/SwitchRow';
+
+const VOICE_RETRY_DELAY_MS = 5000;
+
+const getNote = (isUnavailable, isOn) => {
+  if (isUnavailable) return 'Speech is not available: no offline English voice found.';
+  return isOn && Platform.OS === 'ios' && 'If you hear nothing, turn off Silent Mode.';
+};
+
+const VoiceSwitch = () => {
+  const isLoaded = useBank() !== null;
+  const isOn = useAppStore((state) => state.settings.voiceOn);
+  const isUnavailable = useAppStore((state) => state.voices?.length === 0);
+  const { refreshVoices, updateSettings } = useActions();
+
+  // An engine that is still starting lists no voices, so an empty list is requested again.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isLoaded) return undefined;
+      const timer = setTimeout(refreshVoices, isUnavailable ? VOICE_RETRY_DELAY_MS : 0);
+      return () => clearTimeout(timer);
+    }, [isLoaded, isUnavailable, refreshVoices]),
+  );
+
+  return (
+    <SwitchRow
+      title="Read aloud"
+      note={getNote(isUnavailable, isOn)}
+      isOn={isOn}
+      isDisabled={isUnavailable && !isOn}
+      onChange={(voiceOn) => updateSettings({ voiceOn })}
+    />
+  );
+};
+
+export default VoiceSwitch;

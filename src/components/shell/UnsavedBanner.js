@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+import { useActions, useAppStore } from '../../hooks/useAppStore';
+import { createStylesHook } from '../../hooks/useTheme';
+import { commonStyles, SCREEN_PADDING } from '../../styles/commonStyles';
+import AppText from '../common/AppText';
+import Chip from '../common/Chip';
+
+const UnsavedBanner = () => {
+  const styles = useStyles();
+  const hasUnsavedData = useAppStore((state) => state.hasUnsavedData);
+  const { exportProgress } = useActions();
+  if (!hasUnsavedData) return null;
+  return (
+    <View style={styles.banner}>
+      <View style={[commonStyles.column, commonStyles.row, styles.content]}>
+        <AppText role="alert" variant="small" color="warning" style={commonStyles.fill}>
+          Some progress is not saved. Storage may be full.
+        </AppText>
+        <Chip title="Export" icon="export" onPress={exportProgress} />
+      </View>
+    </View>
+  );
+};
+
+const useStyles = createStylesHook((colors) => ({
+  banner: { backgroundColor: colors.warningTint },
+  content: { paddingHorizontal: SCREEN_PADDING, paddingVertical: 6 },
+}));
+
+export default UnsavedBanner;

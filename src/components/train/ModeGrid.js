@@ -1,0 +1,50 @@
+import { View } from 'react-native';
+import { MODES, TRAIN_MODE_IDS } from '../../constants/modes';
+import { createStylesHook } from '../../hooks/useTheme';
+import { commonStyles } from '../../styles/commonStyles';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import Icon from '../common/Icon';
+
+const ModeGrid = ({ selectedMode, onSelect }) => {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label="Mode" style={commonStyles.wrapRow}>
+      {TRAIN_MODE_IDS.map((mode) => {
+        const { title, hint } = MODES[mode];
+        const isSelected = mode === selectedMode;
+        return (
+          <Card
+            key={mode}
+            role="radio"
+            label={`${title}: ${hint}`}
+            isChecked={isSelected}
+            style={[commonStyles.halfColumn, styles.card, isSelected && styles.selectedCard]}
+            onPress={() => onSelect(mode)}
+          >
+            <View style={commonStyles.row}>
+              <Icon name={mode} size={22} color="primary" />
+              <AppText variant="cardTitle" style={commonStyles.fill}>
+                {title}
+              </AppText>
+            </View>
+            <AppText variant="caption" color="textMuted">
+              {hint}
+            </AppText>
+          </Card>
+        );
+      })}
+    </View>
+  );
+};
+
+const useStyles = createStylesHook((colors) => ({
+  card: { minWidth: '40%', gap: 1, paddingHorizontal: 11, paddingVertical: 8 },
+  selectedCard: {
+    borderColor: colors.primary,
+    backgroundColor: colors.surfaceMuted,
+    boxShadow: `0 0 0 1px ${colors.primary}`,
+  },
+}));
+
+export default ModeGrid;

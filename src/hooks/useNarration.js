@@ -1,0 +1,40 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { getNarrationStep } from '../domain/narration';
+import { useActions, useAppStore, useBank } from './useAppStore';
+
+/** Drives the line reveal: speaks the current step if voice is on, waits, then moves the player on. */
+export const useNarration = (round, player) => {
+  const bank = useBank();
+  const settings = useAppStore((state) => state.settings);
+  const narrationStatus = useAppStore((state) => state.narrationStatus);
+  const isFocused = useIsFocused();
+  const { finishLine, dismissRuling, speakAs, fallBackToText } = useActions();
+
+  const presentStep = useEffectEvent(() => {
+    const step = getNarrationStep(bank, round, player, settings);
+    if (!step) return undefined;
+    const advancePlayer = step.event === 'next' ? dismissRuling : finishLine;
+    let timer;
+    const scheduleAdvance = (delayMs) => {
+      if (delayMs === 0) advancePlayer();
+      else if (delayMs !== null) timer = setTimeout(advancePlayer, delayMs);
+    };
+    const cancelSpeech =
+      narrationStatus === 'on'
+        ? speakAs(step.speaker, step.text, {
+            onDone: () => scheduleAdvance(step.spokenDelayMs),
+            onError: fallBackToText,
+          })
+        : scheduleAdvance(step.textDelayMs);
+    return () => {
+      clearTimeout(timer);
+      cancelSpeech?.();
+    };
+  });
+
+  useEffect(
+    () => (isFocused && narrationStatus !== 'starting' ? presentStep() : undefined),
+    [player, narrationStatus, isFocused],
+  );
+};

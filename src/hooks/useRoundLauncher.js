@@ -1,0 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
+
+/** Returns a function that awaits a `start…` action's result and then opens the Courtroom. */
+export const useRoundLauncher = (navigationMethod = 'navigate') => {
+  const navigation = useNavigation();
+  return async (startResult) => {
+    if (await startResult) navigation[navigationMethod]('Courtroom');
+  };
+};

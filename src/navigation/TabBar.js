@@ -1,0 +1,81 @@
+import { View } from 'react-native';
+import AppText from '../components/common/AppText';
+import Icon from '../components/common/Icon';
+import Touchable from '../components/common/Touchable';
+import { DOCKET_SIZE } from '../constants/modes';
+import { useDocketStatus } from '../hooks/useDocketStatus';
+import { createStylesHook } from '../hooks/useTheme';
+import { commonStyles } from '../styles/commonStyles';
+
+const TAB_ICONS = {
+  Train: 'gavel',
+  Docket: 'docket',
+  Progress: 'progress',
+  History: 'history',
+  Settings: 'settings',
+};
+
+const TabBar = ({ state, navigation, insets }) => {
+  const styles = useStyles();
+  const docketStatus = useDocketStatus();
+  const remainingCount = docketStatus ? DOCKET_SIZE - docketStatus.completedCount : 0;
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={[commonStyles.column, styles.tabs]}>
+        {state.routes.map(({ key, name }, index) => {
+          const isActive = index === state.index;
+          const color = isActive ? 'tabActive' : 'tabInactive';
+          const hasCount = name === 'Docket' && remainingCount > 0;
+          return (
+            <Touchable
+              key={key}
+              role="tab"
+              label={hasCount ? `${name}, ${remainingCount} left` : name}
+              aria-selected={isActive}
+              style={styles.tab}
+              onPress={() => navigation.navigate(name)}
+            >
+              {isActive && <View style={styles.indicator} />}
+              <Icon name={TAB_ICONS[name]} color={color} />
+              <AppText variant={isActive ? 'tabActive' : 'tab'} color={color}>
+                {name}
+              </AppText>
+              {hasCount && (
+                <View style={styles.count}>
+                  <AppText variant="tabActive" color="onHighlight">
+                    {remainingCount}
+                  </AppText>
+                </View>
+              )}
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+};
+
+const useStyles = createStylesHook((colors) => ({
+  bar: { borderTopWidth: 2, borderTopColor: colors.tabActive, backgroundColor: colors.tabBar },
+  tabs: { flexDirection: 'row' },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 9, paddingBottom: 7 },
+  indicator: {
+    position: 'absolute',
+    top: 0,
+    width: 30,
+    height: 3,
+    backgroundColor: colors.tabActive,
+  },
+  count: {
+    position: 'absolute',
+    top: 5,
+    left: '50%',
+    marginLeft: 8,
+    minWidth: 16,
+    alignItems: 'center',
+    borderRadius: 8,
+    backgroundColor: colors.tabActive,
+  },
+}));
+
+export default TabBar;

@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+import { scaleWithText } from './typography';
+
+export const SCREEN_PADDING = 20;
+export const MIN_TOUCH_SIZE = 44;
+
+export const commonStyles = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  column: { width: '100%', maxWidth: 720, alignSelf: 'center' },
+  stack: { gap: 12 },
+  tightStack: { gap: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  wideRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  wrapRow: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  splitRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+    rowGap: 4,
+  },
+  // In a wrapRow, two of these share a line until the text size needs more room.
+  halfColumn: { flexGrow: 1, flexShrink: 1, flexBasis: scaleWithText(128) },
+  centeredText: { textAlign: 'center' },
+});
