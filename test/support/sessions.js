@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { MODES } from '../../src/constants/modes';
 import { answerItem, launchApp, objectOnGround, revealItem, startRound } from './storeDriver';
 

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createMemoryStorage } from '../../dev/memoryStorage';
 import formatOneEntries from '../fixtures/format-1/storage.json';
 import { playSession, sessionArbitrary } from '../support/sessions';

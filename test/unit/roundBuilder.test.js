@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createPlayedRound } from '../../dev/sampleHistory';
 import { createSeededRandom } from '../../dev/seededRandom';
 import { isObjectionable, isTrap } from '../../src/domain/bank';

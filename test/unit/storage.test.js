@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { ANDROID_LIMITS, createMemoryStorage } from '../../dev/memoryStorage';
 import { createSampleRounds, createStorageEntries } from '../../dev/sampleHistory';
 import { deriveHistory } from '../../src/domain/round';

@@ -1,0 +1,73 @@
+import { expect, test } from '@playwright/test';
+import {
+  bank,
+  getButton,
+  getHeading,
+  getText,
+  openApp,
+  readStoredHistory,
+  tapButton,
+} from './support/app';
+import {
+  getRuling,
+  getTranscript,
+  openHearing,
+  openHearingList,
+  pickGround,
+} from './support/courtroom';
+
+const [HEARING] = bank.hearings;
+
+const advanceLines = async (page, lineCount) => {
+  for (let index = 0; index < lineCount; index += 1) await tapButton(page, 'Next line');
+};
+
+const objectAndContinue = async (page, groundId, expectedVerdict) => {
+  await tapButton(page, 'Object');
+  await pickGround(page, groundId);
+  await expect(getRuling(page).getByRole('alert')).toContainText(expectedVerdict);
+  await tapButton(page, 'Continue');
+};
+
+test('an untouched hearing runs to its debrief, where each missed objection is waived', async ({
+  page,
+}) => {
+  const objectionable = HEARING.scenarios.filter(({ correctGround }) => correctGround);
+  await page.clock.install();
+  await openApp(page);
+  await openHearing(page, HEARING);
+  await tapButton(page, 'Begin');
+  while (await getHeading(page, 'Live hearing').isVisible()) await page.clock.fastForward(20000);
+  await expect(getButton(page, /^Waived/)).toHaveCount(objectionable.length);
+  await getButton(page, /^Waived/)
+    .first()
+    .click();
+  await expect(getRuling(page)).toContainText(objectionable[0].explanation);
+  expect((await readStoredHistory(page)).attempts).toHaveLength(HEARING.scenarios.length);
+});
+
+test('a hearing resumes after a reload, and a needless objection lowers its best score', async ({
+  page,
+}) => {
+  const itemCount = HEARING.scenarios.length;
+  await openApp(page, { settings: { hearingPace: 'manual' } });
+  await openHearing(page, HEARING);
+  await tapButton(page, 'Begin');
+  await objectAndContinue(page, 'vague', 'Overruled');
+  await page.reload();
+  await tapButton(page, 'Resume');
+  await tapButton(page, 'Begin');
+  for (const { lines, continuationLines, correctGround } of HEARING.scenarios) {
+    await advanceLines(page, lines.length - 1);
+    await expect(getTranscript(page).locator('> *').last()).toContainText(lines.at(-1).text);
+    if (correctGround) await objectAndContinue(page, correctGround, 'Sustained');
+    else await advanceLines(page, continuationLines.length + 1);
+  }
+  await expect(getText(page, `${itemCount} of ${itemCount + 1}`)).toBeVisible();
+  await expect(getText(page, 'Needless objection: 1')).toBeVisible();
+  await tapButton(page, 'Done');
+  await openHearingList(page);
+  await expect(
+    getText(page, `Best ${Math.round((100 * itemCount) / (itemCount + 1))}%`),
+  ).toBeVisible();
+});

@@ -1,0 +1,158 @@
+import { expect, test } from '@playwright/test';
+import {
+  bank,
+  configureRound,
+  getButton,
+  getHeading,
+  getText,
+  openApp,
+  openTab,
+  readStoredHistory,
+  startRound,
+  tapButton,
+} from './support/app';
+import {
+  answerItem,
+  findScenario,
+  finishRound,
+  getRuling,
+  getTranscript,
+  openRoundOf,
+  playItems,
+  readOpenScenarios,
+  revealItem,
+} from './support/courtroom';
+
+const HEARSAY_ITEM = findScenario({ correctGround: 'hearsay' });
+const LEADING_ITEM = findScenario({ correctGround: 'leading' });
+
+test('acceptance 2: a correct hearsay objection is sustained and counted', async ({ page }) => {
+  await openRoundOf(page, 'practice', [HEARSAY_ITEM]);
+  await expect(getButton(page, 'Object')).toBeDisabled();
+  await answerItem(page, 'hearsay');
+  for (const text of [
+    'Sustained',
+    HEARSAY_ITEM.cite.split('; ')[0],
+    HEARSAY_ITEM.explanation,
+    HEARSAY_ITEM.cureText,
+  ]) {
+    await expect(getRuling(page)).toContainText(text);
+  }
+  await expect(page.getByTestId('highlight')).toHaveText(HEARSAY_ITEM.keyPhrase);
+  await tapButton(page, 'Next');
+  await tapButton(page, 'Done');
+  await openTab(page, 'Progress');
+  await expect(getButton(page, /^Hearsay Learning 100% 1 attempt · review tomorrow/)).toBeVisible();
+});
+
+test('acceptance 11: a whole round plays offline, and no request goes to another host', async ({
+  page,
+  context,
+  baseURL,
+}) => {
+  const problems = [];
+  page.on(
+    'request',
+    (request) => request.url().startsWith(baseURL) || problems.push(request.url()),
+  );
+  page.on('requestfailed', (request) => problems.push(request.url()));
+  page.on('console', (message) => message.type() === 'error' && problems.push(message.text()));
+  await openApp(page);
+  await page.waitForLoadState('networkidle');
+  await context.setOffline(true);
+  await startRound(page, { length: 5 });
+  await finishRound(page);
+  await expect(getText(page, '5 of 5')).toBeVisible();
+  expect(problems).toEqual([]);
+});
+
+test('a reload in mid-round resumes with no answer lost', async ({ page }) => {
+  await openApp(page);
+  await startRound(page, { length: 5 });
+  const scenarios = await readOpenScenarios(page);
+  await playItems(page, scenarios.slice(0, 1));
+  await answerItem(page, scenarios[1].correctGround);
+  await page.reload();
+  await tapButton(page, 'Resume');
+  await expect(getHeading(page, 'Practice · 3 of 5')).toBeVisible();
+  await finishRound(page);
+  await expect(getText(page, '5 of 5')).toBeVisible();
+});
+
+test('a double tap records one attempt and does not operate Next', async ({ page }) => {
+  await page.clock.install();
+  await openRoundOf(page, 'practice', [HEARSAY_ITEM, LEADING_ITEM]);
+  await revealItem(page);
+  await page.clock.pauseAt(Date.now() + 60000);
+  await getButton(page, 'No objection').dblclick({ delay: 40 });
+  await expect(getRuling(page)).toContainText('Should have objected');
+  expect((await readStoredHistory(page)).attempts).toHaveLength(1);
+});
+
+test('Back steps through earlier rulings, and the summary reopens them and retries misses', async ({
+  page,
+}) => {
+  await openRoundOf(page, 'practice', [HEARSAY_ITEM, LEADING_ITEM, findScenario({ kind: 'trap' })]);
+  await playItems(page, [HEARSAY_ITEM, LEADING_ITEM], () => 'leading');
+  await tapButton(page, 'Back');
+  await expect(getRuling(page)).toContainText(LEADING_ITEM.explanation);
+  await tapButton(page, 'Earlier ruling');
+  await expect(getRuling(page)).toContainText('Why not Leading');
+  await tapButton(page, 'Resume');
+  await finishRound(page);
+  await tapButton(page, /^Missed: 1\..*You: Leading · Correct: Hearsay/);
+  await expect(getRuling(page)).toContainText('Right moment, wrong ground');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Retry misses');
+  expect(await readOpenScenarios(page)).toEqual([HEARSAY_ITEM]);
+});
+
+test("the browser's Back pauses and asks before leaving", async ({ page }) => {
+  await openApp(page);
+  await startRound(page);
+  await page.goBack();
+  await tapButton(page, 'Stay');
+  await expect(getHeading(page, 'Paused')).toBeVisible();
+  await page.goBack();
+  await tapButton(page, 'Leave');
+  await expect(getText(page, 'Round in progress')).toBeVisible();
+  await page.goForward();
+  await tapButton(page, 'Resume');
+  await expect(getTranscript(page)).toBeVisible();
+});
+
+test('filters disable Start at zero items, and shorten a round with a toast', async ({ page }) => {
+  const itemCount = bank.scenariosByGround
+    .get('compound')
+    .filter(({ topic }) => topic === 'support').length;
+  await openApp(page);
+  await configureRound(page, { mode: 'Expert drills', topics: ['Support'], grounds: ['Compound'] });
+  await expect(getButton(page, 'Start')).toBeDisabled();
+  await startRound(page, { length: 20 });
+  await expect(page.getByRole('status')).toContainText(`Round shortened to ${itemCount} items`);
+  await expect(getHeading(page, `Practice · 1 of ${itemCount}`)).toBeVisible();
+});
+
+test.describe('with a keyboard', () => {
+  test.use({ hasTouch: false });
+
+  test('a round is played by keys, and focus enters a sheet and returns', async ({ page }) => {
+    const pressKeys = async (...keys) => {
+      for (const key of keys) await page.keyboard.press(key);
+    };
+    await openRoundOf(page, 'practice', [HEARSAY_ITEM, LEADING_ITEM]);
+    await expect(getTranscript(page)).toBeVisible();
+    await pressKeys(...HEARSAY_ITEM.lines.map(() => 'ArrowRight'), 'o');
+    await expect(page.getByRole('textbox')).toBeFocused();
+    await page.keyboard.type('hearsay\n');
+    await expect(getRuling(page)).toBeFocused();
+    await pressKeys('ArrowRight', 'p');
+    await expect(getHeading(page, 'Paused')).toBeVisible();
+    await pressKeys('p', ...LEADING_ITEM.lines.map(() => 'ArrowRight'), 'n', 'ArrowRight');
+    const row = getButton(page, /^Right: 1\./);
+    await row.press('Enter');
+    await expect(getRuling(page)).toBeFocused();
+    await pressKeys('Escape');
+    await expect(row).toBeFocused();
+  });
+});

@@ -1,0 +1,75 @@
+import { expect } from '@playwright/test';
+import { createStorageEntries } from '../../../dev/sampleHistory';
+import { indexBank } from '../../../src/domain/bank';
+import { deriveHistory } from '../../../src/domain/round';
+import { decodeSegment } from '../../../src/domain/segmentCodec';
+import { getBankContent } from '../../../src/services/bankService';
+import { isSegmentKey } from '../../../src/services/storage/storageKeys';
+
+export const bank = indexBank(getBankContent());
+
+export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
+
+export const tapButton = (scope, name) => getButton(scope, name).click();
+
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+export const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
+
+/** Screens that are not focused stay in the document, hidden from assistive technology. */
+export const getText = (page, text) =>
+  page.getByText(text).and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true });
+
+export const waitUntilLoaded = (page) =>
+  expect(getButton(page, /Today's docket, \d of 7/)).toBeVisible();
+
+/** Writes `entries` to the origin's storage, from a document that does not run the app. */
+export const seedStorage = async (page, entries, origin = '') => {
+  await page.goto(`${origin}/metadata.json`);
+  await page.evaluate((values) => Object.assign(localStorage, values) && null, entries);
+};
+
+/** Opens Train for a returning user with the given `rounds` and `settings`. */
+export const openApp = async (page, { rounds, settings } = {}) => {
+  await seedStorage(page, createStorageEntries({ rounds, settings }));
+  await page.goto('/');
+  await waitUntilLoaded(page);
+};
+
+export const readStorage = (page) => page.evaluate(() => ({ ...localStorage }));
+
+export const readStoredHistory = async (page) =>
+  deriveHistory(
+    Object.entries(await readStorage(page))
+      .filter(([key]) => isSegmentKey(key))
+      .flatMap(([, text]) => decodeSegment(JSON.parse(text))),
+  );
+
+const selectFilter = async (page, title, names) => {
+  if (names.length === 0) return;
+  await tapButton(page, new RegExp(`^${title}`));
+  for (const name of names) await page.getByRole('checkbox', { name, exact: true }).click();
+  await tapButton(page, 'Done');
+};
+
+export const configureRound = async (
+  page,
+  { mode = 'Practice', topics = [], grounds = [], length },
+) => {
+  await page.getByRole('radio', { name: `${mode}:` }).click();
+  await selectFilter(page, 'Topics', topics);
+  await selectFilter(page, 'Grounds', grounds);
+  if (length) await page.getByRole('radio', { name: String(length), exact: true }).click();
+};
+
+export const startRound = async (page, options = {}) => {
+  await configureRound(page, options);
+  await tapButton(page, 'Start');
+  await expect(getButton(page, 'Pause')).toBeVisible();
+};
+
+export const setPageVisibility = (page, visibilityState) =>
+  page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibilityState);

@@ -1,0 +1,71 @@
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import {
+  advanceTime,
+  answerCorrectly,
+  listStoredAttempts,
+  pressControl,
+  renderApp,
+  startMode,
+} from '../support/screenDriver';
+
+const REVEAL_ITEM_MS = 2400;
+
+test('a new user accepts the disclaimer and plays a Practice round', async () => {
+  const announceSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
+  const services = await renderApp({ settings: { disclaimerAcceptedAt: null } });
+  await pressControl('Continue');
+  await advanceTime(300);
+  await startMode('Practice');
+  for (let index = 0; index < 5; index += 1) {
+    expect(screen.getByRole('button', { name: 'Object' })).toBeDisabled();
+    await advanceTime(REVEAL_ITEM_MS);
+    await answerCorrectly();
+    expect(screen.getByText(/^(Sustained|Correctly withheld)$/)).toBeOnTheScreen();
+    await pressControl('Next');
+  }
+  expect(screen.getByText('5 of 5')).toBeOnTheScreen();
+  expect(listStoredAttempts(services)).toHaveLength(5);
+  expect(services.device.playHaptic).toHaveBeenCalledTimes(5);
+  expect(announceSpy.mock.calls.map(([text]) => text)).toEqual(
+    expect.arrayContaining(['I was at work.', 'Sustained. Right moment, right ground']),
+  );
+});
+
+test('Trial pauses in the background, and times out after eight foreground seconds', async () => {
+  const services = await renderApp();
+  const [setForeground] = services.device.subscribeToForeground.mock.lastCall;
+  await startMode('Trial');
+  await advanceTime(REVEAL_ITEM_MS + 3000);
+  await act(async () => setForeground(false));
+  await advanceTime(9000);
+  await act(async () => setForeground(true));
+  expect(screen.queryByText(/^Decision line/)).toBeNull();
+  await pressControl('Resume');
+  await advanceTime(4900);
+  expect(listStoredAttempts(services)).toEqual([]);
+  await advanceTime(200);
+  expect(listStoredAttempts(services)).toMatchObject([{ answer: 'timeout', responseMs: 8000 }]);
+});
+
+test('a bank that fails to load shows the blocking error screen', async () => {
+  await renderApp({ loadBankContent: async () => JSON.parse('{"grounds') });
+  expect(screen.getByText('The scenarios could not be loaded')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Start' })).toBeNull();
+});
+
+test('a render error offers a restart, and an export that holds the last answer', async () => {
+  const consoleSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const { device, files } = await renderApp();
+  device.playHaptic.mockImplementation(() => {
+    throw new Error('Injected effect failure');
+  });
+  await startMode('Practice');
+  await advanceTime(REVEAL_ITEM_MS);
+  await answerCorrectly();
+  expect(screen.getByRole('button', { name: 'Restart' })).toBeOnTheScreen();
+  await pressControl('Export progress');
+  await advanceTime(200);
+  expect(JSON.parse(files.exportFile.mock.lastCall[1]).attempts).toHaveLength(1);
+  consoleSpy.mockRestore();
+});

@@ -1,0 +1,57 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import App from '../../App';
+import { createMemoryStorage } from '../../dev/memoryStorage';
+import { createStorageEntries } from '../../dev/sampleHistory';
+import { decodeSegment } from '../../src/domain/segmentCodec';
+import { isSegmentKey } from '../../src/services/storage/storageKeys';
+import { fixtureBank, getScenario } from '../fixtures/fixtureBank';
+import { createTestServices, START_MS } from './testServices';
+
+const STEP_MS = 100;
+const FAKE_TIMER_CLOCK = {
+  getNowMs: () => Date.now(),
+  getMonotonicMs: () => Date.now(),
+  getTimeZone: () => 'America/Chicago',
+};
+
+/** Advances in steps, so that a timer which an effect starts can fire within the same call. */
+export const advanceTime = async (durationMs) => {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += STEP_MS) {
+    await act(() => jest.advanceTimersByTimeAsync(STEP_MS));
+  }
+};
+
+export const renderApp = async ({ settings, ...overrides } = {}) => {
+  jest.useFakeTimers({ now: START_MS });
+  const storage = createMemoryStorage({ entries: createStorageEntries({ settings }) });
+  const services = createTestServices({ storage, clock: FAKE_TIMER_CLOCK, ...overrides });
+  render(<App services={services} />);
+  await advanceTime(300);
+  return services;
+};
+
+export const pressControl = (name, role = 'button') =>
+  act(async () => fireEvent.press(screen.getByRole(role, { name })));
+
+export const startMode = async (title) => {
+  await pressControl(new RegExp(`^${title}:`), 'radio');
+  await pressControl('5', 'radio');
+  await pressControl('Start');
+};
+
+export const answerCorrectly = async () => {
+  const { correctGround } = getScenario(
+    screen
+      .getByText(/^Decision line of/)
+      .props.children.split(' ')
+      .at(-1),
+  );
+  await pressControl(correctGround ? 'Object' : 'No objection');
+  if (correctGround) await pressControl(fixtureBank.groundsById.get(correctGround).shortName);
+};
+
+export const listStoredAttempts = ({ storage }) =>
+  [...storage.values]
+    .filter(([key]) => isSegmentKey(key))
+    .flatMap(([, text]) => decodeSegment(JSON.parse(text)))
+    .flatMap((round) => round.attempts);
