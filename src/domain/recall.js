@@ -1,15 +1,14 @@
-import { distance } from 'fastest-levenshtein';
-
-const createWordSet = (text) => new Set(text.split(/\s+/));
-const STOP_WORDS = createWordSet(`objection object obj honor judge please your a an the this that
-  thats it its is are was were be been being has have had do does did of to for as i we you he she
-  they him her his their them hes shes my our any rule tre fre trcp tex texas just`);
-const NEGATIONS = createWordSet(`no never isnt arent wasnt werent doesnt dont didnt hasnt havent
-  cant cannot wont couldnt aint lack lacks lacking without fails failed failure`);
-// Common words match inside a phrase, but have no weight and are never spell-corrected.
-const COMMON_WORDS = createWordSet(`not and or in on at by with from about there here what who when
-  where how why which so up out can could would one too only call calls move motion strike witness
-  question opinion court hearing leaving media deposition mother father parent photo wrong bad`);
+import { splitCites } from './bank';
+import {
+  COMMON_TOKENS,
+  correctWord,
+  createWordSet,
+  getIndex,
+  getToken,
+  isKnownWord,
+  splitContentWords,
+  splitWords,
+} from './recallVocabulary';
 
 // Maps a general ground to the more specific grounds that replace it when both match.
 const SPECIFIC_GROUND_IDS = {
@@ -22,12 +21,14 @@ const SPECIFIC_GROUND_IDS = {
   relevance: createWordSet('unfair_prejudice'),
   character: createWordSet('bolstering improper_impeachment'),
 };
+const CONJUNCTIONS = createWordSet('and or');
 const MAX_SKIPPED_TOKENS = 2;
+const MIN_LIST_LENGTH = 3;
 const MIN_KEYWORD_WEIGHT = 0.7;
+const MATCHED_TOKEN_BONUS = 0.4;
 const MIN_FALLBACK_SCORE = 1.2;
+const MIN_EXPLANATION_WORD_COUNT = 5;
 
-const FILLER_PHRASE = /\bon the basis (of|that)\b|\bi (dont|do not) know\b/g;
-const RULE_CITATION = /\d{3,4}(?:\.\d+)?(?: ?[a-e](?![a-z])\d?)?(?: ?\(\w{1,3}\)?)*/g;
 const SCOPE_PHRASE = /\b(scope|bts|(beyond|outside|exceeds?) (the )?s[cop]{2}\w{1,3})\b/;
 const EXAMINATION_PHRASE =
   /\b(scope|beyond|outside|exceeds?|past) (of )?(the |my |his |her )?((re)?direct|cross)\b/;
@@ -35,68 +36,6 @@ const NOT_COVERED_PHRASE =
   /(not|nt|never) (\w+ )?(cover\w*|raised?|asked|into|up) (\w+ ){0,2}(on|in|during) direct\b/;
 const OTHER_SCOPE_TARGET =
   /report|designat|disclos|discovery|expert|field|qualif|train|licen|special|plead|of \w+ question/;
-
-// Keeps initialisms and citations as one word each: "a&a" is "aa" and "611(c)" is "611.c".
-const splitWords = (text) =>
-  text
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/['\u2018\u2019`]s\b|['\u2018\u2019`\u0300-\u036f]/g, '')
-    .replace(FILLER_PHRASE, '')
-    .replace(/\bhe(ar|re)[ -]?say\b/g, 'hearsay')
-    .replace(/[&+]/g, ' and ')
-    .replace(/\b([a-z])(?: +and +|[/-])([a-z])\b/g, '$1$2')
-    .replace(RULE_CITATION, (citation) => ` ${citation.match(/\d+|[a-z]+/g).join('.')} `)
-    .match(/\d{3,4}(?:\.\w+)*|\d+[a-z]*|[a-z]+/g) ?? [];
-
-const splitContentWords = (text) => splitWords(text).filter((word) => !STOP_WORDS.has(word));
-const stemWord = (word) => {
-  if (NEGATIONS.has(word)) return 'not';
-  return COMMON_WORDS.has(word) ? word : word.replace(/^([a-z]{3,}?)(ing|ed|es|ly|e|s)$/, '$1');
-};
-
-const buildIndex = (grounds) => {
-  const index = { exactIds: new Map(), phrases: [], tokenIds: new Map(), words: new Set() };
-  for (const { id, name, shortName, aliases } of grounds) {
-    for (const label of new Set([name, shortName, ...aliases])) {
-      const words = splitContentWords(label);
-      const tokens = words.map(stemWord);
-      index.exactIds.set(words.join(''), id);
-      index.phrases.push({ id, tokens, isName: label === name || label === shortName });
-      words.forEach((word) => index.words.add(word));
-      for (const token of tokens) {
-        if (!index.tokenIds.has(token)) index.tokenIds.set(token, []);
-        index.tokenIds.get(token).push(id);
-      }
-    }
-  }
-  return index;
-};
-
-const indexCache = new WeakMap();
-const getIndex = (grounds) => {
-  if (!indexCache.has(grounds)) indexCache.set(grounds, buildIndex(grounds));
-  return indexCache.get(grounds);
-};
-
-const sortLetters = (word) => [...word].sort().join('');
-const isKnownWord = (word, index) => COMMON_WORDS.has(word) || index.tokenIds.has(stemWord(word));
-
-// Maps an unknown citation to its parent rule, and a typo to the nearest indexed word.
-// A transposition or truncation counts as one edit.
-const correctWord = (word, index, isShortText) => {
-  if (isKnownWord(word, index)) return word;
-  if (word.includes('.')) return correctWord(word.replace(/\.\w+$/, ''), index, isShortText);
-  if (word.length < (isShortText ? 4 : 6) || /\d/.test(word)) return word;
-  let nearest = { word, editCount: word.length < (isShortText ? 8 : 9) ? 2 : 3 };
-  for (const candidate of index.words) {
-    if (candidate[0] !== word[0] && candidate.slice(2) !== word.slice(2)) continue;
-    let editCount = candidate.startsWith(word) ? 1 : distance(word, candidate);
-    if (editCount === 2 && sortLetters(word) === sortLetters(candidate)) editCount = 1;
-    if (editCount < nearest.editCount) nearest = { word: candidate, editCount };
-  }
-  return nearest.word;
-};
 
 // Returns the indexes at which `phraseTokens` occur in order within `tokens`, or null.
 const findPhraseIndexes = (phraseTokens, tokens) => {
@@ -123,6 +62,7 @@ const getGroundIds = (matches) => [...new Set(matches.map(({ id }) => id))];
 
 const findMatches = (tokens, phrases) =>
   phrases
+    .filter((phrase) => tokens.includes(phrase.tokens[0]))
     .map((phrase) => ({ ...phrase, indexes: findPhraseIndexes(phrase.tokens, tokens) }))
     .filter(({ indexes }) => indexes)
     .filter((match, _, matches) => !matches.some((other) => isContainedIn(match, other)))
@@ -131,9 +71,20 @@ const findMatches = (tokens, phrases) =>
 // A token's weight for a ground is the fraction of its indexed occurrences in that ground.
 const sumWeights = (tokens, groundId, { tokenIds }) =>
   [...new Set(tokens)]
-    .filter((token) => tokenIds.has(token) && !COMMON_WORDS.has(token))
+    .filter((token) => tokenIds.has(token) && !COMMON_TOKENS.has(token))
     .map((token) => tokenIds.get(token))
     .reduce((sum, ids) => sum + ids.filter((id) => id === groundId).length / ids.length, 0);
+
+const splitClauses = (text, separator) =>
+  text.split(separator).filter((clause) => splitContentWords(clause).length > 0);
+
+// Returns the unrelated grounds whose exact names or aliases are separate items of `text`.
+const findListedIds = (text, { exactIds }) =>
+  getGroundIds(
+    splitClauses(text, /[,/]| or /i)
+      .map((item) => ({ id: exactIds.get(splitContentWords(item).join('')) }))
+      .filter((item, _, items) => item.id && !items.some((other) => isReplacedBy(item, other))),
+  );
 
 // Returns the grounds stated outright: by name, or in a text that consists only of keywords.
 const findNamedIds = (matches, words, tokens, index) => {
@@ -142,17 +93,18 @@ const findNamedIds = (matches, words, tokens, index) => {
   const keywords = matches.filter(isContiguous).filter(isKeyword);
   const covered = keywords.flatMap(({ indexes }) => (indexes.length <= 3 ? indexes : []));
   const isList = tokens.every(
-    (token, offset) => COMMON_WORDS.has(token) || covered.includes(offset),
+    (token, offset) => CONJUNCTIONS.has(token) || covered.includes(offset),
   );
   const isExactName = ({ isName, indexes }) => isName && isKnownWord(words[indexes[0]], index);
   return getGroundIds(isList ? keywords : keywords.filter(isExactName));
 };
 
-// Every token counts once, and a token inside a matched phrase counts twice.
+// Every token counts once. A token inside a matched phrase counts twice, plus MATCHED_TOKEN_BONUS.
 const scoreGround = (id, tokens, matches, index) => {
-  const matchedTokens = matches.flatMap((match) => (match.id === id ? match.tokens : []));
-  const score = sumWeights(tokens, id, index) + sumWeights(matchedTokens, id, index);
-  return { id, score, hasMatch: matchedTokens.length > 0 };
+  const matchedTokens = new Set(matches.flatMap((match) => (match.id === id ? match.tokens : [])));
+  const weight = sumWeights(tokens, id, index) + sumWeights(matchedTokens, id, index);
+  const score = weight + matchedTokens.size * MATCHED_TOKEN_BONUS;
+  return { id, score, hasMatch: matchedTokens.size > 0 };
 };
 
 /** Returns whether `text` objects that a question exceeds the scope of the prior examination. */
@@ -162,21 +114,69 @@ export const isScopeObjection = (text) => {
   return SCOPE_PHRASE.test(phrase) && !OTHER_SCOPE_TARGET.test(phrase);
 };
 
-/** Returns the id of the one ground in `grounds` that `text` names, or null for none or several. */
-export const matchGround = (text, grounds) => {
+// Returns every ground that `text` lists, or the one that it best describes.
+const findGroundIds = (text, grounds) => {
   const index = getIndex(grounds);
   const words = splitContentWords(text);
   const exactId = index.exactIds.get(words.join(''));
-  if (exactId || isScopeObjection(text)) return exactId ?? null;
+  if (exactId || isScopeObjection(text)) return exactId ? [exactId] : [];
+  const listedIds = findListedIds(text, index);
+  if (listedIds.length >= MIN_LIST_LENGTH) return listedIds;
 
-  const tokens = words.map((word) => stemWord(correctWord(word, index, words.length <= 3)));
+  const tokens = words.map((word) => getToken(correctWord(word, index, words.length <= 3)));
   const matches = findMatches(tokens, index.phrases);
   const namedIds = findNamedIds(matches, words, tokens, index);
-  if (namedIds.length > 0) return namedIds.length === 1 ? namedIds[0] : null;
+  if (namedIds.length > 0) return namedIds;
 
   const [best, runnerUp] = grounds
     .map(({ id }) => scoreGround(id, tokens, matches, index))
     .filter(({ score, hasMatch }) => hasMatch || score >= MIN_FALLBACK_SCORE)
     .sort((first, second) => second.score - first.score);
-  return best && best.score !== runnerUp?.score ? best.id : null;
+  return best && best.score !== runnerUp?.score ? [best.id] : [];
+};
+
+const getOpeningWords = (text) => splitContentWords(splitClauses(text, /[,.;:!]\s/)[0] ?? '');
+
+const findOpeningGroundId = (text, grounds) =>
+  getIndex(grounds).exactIds.get(getOpeningWords(text).join(''));
+
+/**
+ * Returns the id of the one ground in `grounds` that `text` names, or null for none or several.
+ * When `text` opens by stating a ground, the explanation after it can only make that more specific.
+ */
+export const matchGround = (text, grounds) => {
+  const ids = findGroundIds(text, grounds);
+  if (ids.length === 1) {
+    const openingId = findOpeningGroundId(text, grounds);
+    const isAlias = getIndex(grounds).exactIds.has(splitContentWords(text).join(''));
+    return !openingId || isAlias || SPECIFIC_GROUND_IDS[openingId]?.has(ids[0])
+      ? ids[0]
+      : openingId;
+  }
+  const [firstSentence, explanation = ''] = splitClauses(text, /[.!]\s/);
+  return splitWords(explanation).length >= MIN_EXPLANATION_WORD_COUNT
+    ? matchGround(firstSentence, grounds)
+    : null;
+};
+
+/**
+ * Reads `text` as an objection to `scenario`. It is matchGround, except that a text is never marked
+ * wrong when it opens with a sustainable ground or the item's own rule, or lists only sustainable grounds.
+ */
+export const readTypedGround = (text, grounds, scenario) => {
+  const isSustainable = (id) =>
+    [scenario.correctGround, ...scenario.acceptableGrounds].includes(id);
+  const matchedId = matchGround(text, grounds);
+  if (matchedId === null) {
+    const ids = findGroundIds(text, grounds);
+    return ids.length > 0 && ids.every(isSustainable) ? ids[0] : null;
+  }
+  const openingText = getOpeningWords(text).join(' ');
+  const isItemRule =
+    /^\d/.test(openingText) && splitWords(splitCites(scenario.cite)[0]).includes(openingText);
+  return (
+    [matchedId, findOpeningGroundId(text, grounds), isItemRule && scenario.targetGround].find(
+      isSustainable,
+    ) ?? matchedId
+  );
 };

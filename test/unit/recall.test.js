@@ -1,5 +1,7 @@
 import grounds from '../../assets/bank/grounds.json';
-import { isScopeObjection, matchGround } from '../../src/domain/recall';
+import { indexBank, isObjectionable } from '../../src/domain/bank';
+import { isScopeObjection, matchGround, readTypedGround } from '../../src/domain/recall';
+import { getBankContent } from '../../src/services/bankService';
 
 describe('matchGround', () => {
   test.each(grounds)('accepts every name and alias of $id', ({ id, name, shortName, aliases }) => {
@@ -23,6 +25,12 @@ describe('matchGround', () => {
     ['my client invokes the Fifth', 'privilege'],
     ['she never did a custody evaluation', 'expert_qualification'],
     ['that opinion was never disclosed', 'outside_report'],
+    ['the police report quotes a bystander', 'hearsay_within_hearsay'],
+    ["she's paraphrasing the letter", 'best_evidence'],
+    ['the appraiser never went inside the house', 'expert_basis'],
+    ['the question takes for granted that he drinks', 'assumes_facts'],
+    ['counsel is arguing with my client', 'argumentative'],
+    ['pleading the 5th', 'privilege'],
   ])('reads the sentence "%s" as %s', (text, expectedId) => {
     expect(matchGround(text, grounds)).toBe(expectedId);
   });
@@ -37,6 +45,10 @@ describe('matchGround', () => {
     ['Fam. Code 104.008(a)', 'expert_qualification'],
     ['Robinson', 'expert_reliability'],
     ['obj A & A', 'asked_and_answered'],
+    ['out of ct stmt', 'hearsay'],
+    ['more than 1 q', 'compound'],
+    ['atty testifying', 'leading'],
+    ['not a biz rec', 'hearsay_exception'],
   ])('reads the citation or abbreviation "%s" as %s', (text, expectedId) => {
     expect(matchGround(text, grounds)).toBe(expectedId);
   });
@@ -50,6 +62,7 @@ describe('matchGround', () => {
     ['authentification', 'authentication'],
     ['askedandanswered', 'asked_and_answered'],
     ['irrelevent!!', 'relevance'],
+    ['improper predicte', 'improper_predicate'],
   ])('reads the typo "%s" as %s', (text, expectedId) => {
     expect(matchGround(text, grounds)).toBe(expectedId);
   });
@@ -70,6 +83,7 @@ describe('matchGround', () => {
     'leading and compound',
     'speculative and prejudicial',
     '403 802 901',
+    'not in the report, argument, two questions',
   ])('returns null for the list of unrelated grounds "%s"', (text) => {
     expect(matchGround(text, grounds)).toBeNull();
   });
@@ -82,6 +96,8 @@ describe('matchGround', () => {
     'xyz',
     'misleading',
     'pleading',
+    'medication',
+    'next question',
     'Objection, Your Honor',
     'no objection',
     "I don't know",
@@ -89,11 +105,72 @@ describe('matchGround', () => {
     expect(matchGround(text, grounds)).toBeNull();
   });
 
+  describe('with a ground as the opening clause', () => {
+    test('ignores an explanation that describes an unrelated ground', () => {
+      const explanation = 'She is repeating what the neighbor said out of court.';
+
+      expect(matchGround(explanation, grounds)).toBe('hearsay');
+      expect(matchGround(`Objection, Rule 602. ${explanation}`, grounds)).toBe('speculation');
+    });
+
+    test('ignores an explanation that names another ground', () => {
+      const text = 'Objection, leading. Counsel is walking her through the mediation.';
+
+      expect(matchGround(text, grounds)).toBe('leading');
+    });
+
+    test('accepts a more specific ground from the explanation', () => {
+      const text = 'Objection, hearsay. That was not an excited utterance.';
+
+      expect(matchGround(text, grounds)).toBe('hearsay_exception');
+    });
+
+    test('returns null when the second sentence is only another ground', () => {
+      expect(matchGround('Hearsay. Leading.', grounds)).toBeNull();
+    });
+  });
+
   test('keeps a separate index for each grounds array', () => {
     const formGrounds = grounds.filter(({ group }) => group === 'Form');
 
     expect(matchGround('hearsay', grounds)).toBe('hearsay');
     expect(matchGround('hearsay', formGrounds)).toBeNull();
+  });
+});
+
+describe('readTypedGround', () => {
+  const scenario = {
+    targetGround: 'hearsay',
+    correctGround: 'hearsay',
+    acceptableGrounds: ['speculation'],
+    cite: 'Tex. R. Evid. 803(3); Tex. R. Evid. 403',
+  };
+
+  test.each([
+    ['a sustainable ground', 'speculation', 'speculation', 'speculation'],
+    ['an unsustainable ground', 'leading', 'leading', 'leading'],
+    ['a sustainable opening', 'Hearsay. Not an excited utterance.', 'hearsay_exception', 'hearsay'],
+    ["the scenario's first cite", 'Rule 803(3)', 'hearsay_exception', 'hearsay'],
+    ["the scenario's second cite", 'Rule 403', 'unfair_prejudice', 'unfair_prejudice'],
+    ['a list of sustainable grounds', 'hearsay and speculation', null, 'hearsay'],
+    ['a list with an unsustainable ground', 'hearsay and leading', null, null],
+    ['a text with no ground', 'xyz', null, null],
+  ])('reads %s: "%s"', (_, text, matchedId, expectedId) => {
+    expect(matchGround(text, grounds)).toBe(matchedId);
+    expect(readTypedGround(text, grounds, scenario)).toBe(expectedId);
+  });
+
+  test("reads every objectionable scenario's objectionText as a sustainable ground", () => {
+    const bank = indexBank(getBankContent());
+    const scenarios = [...bank.scenariosById.values()].filter(isObjectionable);
+    const mismatches = scenarios.filter((bankScenario) => {
+      const { objectionText, correctGround, acceptableGrounds } = bankScenario;
+      const groundId = readTypedGround(objectionText, bank.grounds, bankScenario);
+      return ![correctGround, ...acceptableGrounds].includes(groundId);
+    });
+
+    expect(scenarios.length).toBeGreaterThan(0);
+    expect(mismatches.map(({ id, objectionText }) => `${id}: ${objectionText}`)).toEqual([]);
   });
 });
 
