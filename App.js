@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import AppShell from './src/components/shell/AppShell';
 import ErrorBoundary from './src/components/shell/ErrorBoundary';
 import ThemeProvider from './src/components/shell/ThemeProvider';
@@ -12,7 +12,7 @@ const App = ({ services }) => {
   const [store] = useState(() => createAppStore(services));
   return (
     <StoreContext value={store}>
-      <SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider>
           <StatusBar style="light" />
           <ErrorBoundary>

@@ -17,10 +17,12 @@ export const getRevealDelayMs = (text, revealMs) =>
  * Returns `{ textDelayMs, spokenDelayMs }`: the wait after `text` appears, or after it has been
  * read aloud, before the player moves on. A null delay waits for a tap.
  */
-export const getLineDelays = (phase, text, { revealMs, hearingPace }) => {
+export const getLineDelays = (phase, text, { revealMs, hearingPace, hasScreenReader }) => {
+  // A screen reader must finish a line before the next one, or before Trial's clock starts.
+  const announcementMs = hasScreenReader ? getReadingMs(text) : 0;
   if (phase === 'revealing')
-    return { textDelayMs: getRevealDelayMs(text, revealMs), spokenDelayMs: 0 };
-  if (phase === 'reading') return { textDelayMs: 0, spokenDelayMs: 0 };
+    return { textDelayMs: announcementMs + getRevealDelayMs(text, revealMs), spokenDelayMs: 0 };
+  if (phase === 'reading') return { textDelayMs: announcementMs, spokenDelayMs: 0 };
   if (phase === 'briefing') return { textDelayMs: null, spokenDelayMs: 0 };
   const { durationFactor } = HEARING_PACES[hearingPace];
   if (durationFactor === null) return { textDelayMs: null, spokenDelayMs: null };

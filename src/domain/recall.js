@@ -29,6 +29,8 @@ const MATCHED_TOKEN_BONUS = 0.4;
 const MIN_FALLBACK_SCORE = 1.2;
 const MIN_EXPLANATION_WORD_COUNT = 5;
 
+const DENIAL_PHRASE =
+  /^no objection|^((it|that|this) (is )?)?(not|isnt) (hearsay|leading|speculation|privileged)$/;
 const SCOPE_PHRASE = /\b(scope|bts|(beyond|outside|exceeds?) (the )?s[cop]{2}\w{1,3})\b/;
 const EXAMINATION_PHRASE =
   /\b(scope|beyond|outside|exceeds?|past) (of )?(the |my |his |her )?((re)?direct|cross)\b/;
@@ -117,6 +119,7 @@ export const isScopeObjection = (text) => {
 // Returns every ground that `text` lists, or the one that it best describes.
 const findGroundIds = (text, grounds) => {
   const index = getIndex(grounds);
+  if (DENIAL_PHRASE.test(splitWords(text).join(' '))) return [];
   const words = splitContentWords(text);
   const exactId = index.exactIds.get(words.join(''));
   if (exactId || isScopeObjection(text)) return exactId ? [exactId] : [];
@@ -174,9 +177,10 @@ export const readTypedGround = (text, grounds, scenario) => {
   const openingText = getOpeningWords(text).join(' ');
   const isItemRule =
     /^\d/.test(openingText) && splitWords(splitCites(scenario.cite)[0]).includes(openingText);
+  const openingIds = [text, text.split(/ and | & |\//i)[0]].map((part) =>
+    findOpeningGroundId(part, grounds),
+  );
   return (
-    [matchedId, findOpeningGroundId(text, grounds), isItemRule && scenario.targetGround].find(
-      isSustainable,
-    ) ?? matchedId
+    [matchedId, ...openingIds, isItemRule && scenario.targetGround].find(isSustainable) ?? matchedId
   );
 };

@@ -68,6 +68,14 @@ export const listRuledIndexes = (round) => {
   );
 };
 
+/** Omits a first twin whose ruling is still withheld, since it would give away the second. */
+export const getRuledHistory = ({ attempts, groundStats, openRound }) => {
+  if (openRound?.mode !== 'pairs' || openRound.attempts.length % 2 === 0)
+    return { attempts, groundStats };
+  const ruledAttempts = attempts.filter((attempt) => attempt !== openRound.attempts.at(-1));
+  return { attempts: ruledAttempts, groundStats: replayAttempts(ruledAttempts) };
+};
+
 /** Derives the ordered attempt log, the statistics and the open round from `rounds`. */
 export const deriveHistory = (rounds) => {
   const attempts = [];

@@ -14,18 +14,18 @@ const SYNONYM_GROUPS = [
 ];
 // Each phrase is searched as one term with these alternatives.
 const PHRASE_TERMS = [
-  [/ text mes\w*/, [' text ', ' texts ', ' texted ', ' texting ']],
-  [/ social med\w*/, [' social media', ' facebook', ' instagram', ' tiktok', ' snapchat']],
+  [/ text +mes\w*/, [' text ', ' texts ', ' texted ', ' texting ']],
+  [/ social +med\w*/, [' social media', ' facebook', ' instagram', ' tiktok', ' snapchat']],
 ];
 
-/** Lower-cases `text`, and pads each word with spaces. A cite is one word: "803(6)" is "803.6.". */
-const normalizeText = (text) => {
-  const words =
-    text
-      .toLowerCase()
-      .match(/\d{3,}[a-z]?(?:\.\d+| \d{1,2}\b)?(?: ?\(\w{1,3}\b\)?)*|[a-z0-9À-ÿ]+/g) ?? [];
-  return ` ${words.map((word) => (/^\d{3}/.test(word) ? `${word.match(/\d+|[a-z]+/g).join('.')}.` : word)).join(' ')} `;
-};
+const CITE_PATTERN = /\d{3,}[a-z]?(?:\.\d+| \d{1,2}\b)?(?: ?\(\w{1,3}\b\)?)*/g;
+
+/** Lower-cases `text`, and pads each word with spaces. A cite is one word: "803(6)" is "803_6_". */
+const normalizeText = (text) =>
+  ` ${text} `
+    .toLowerCase()
+    .replace(CITE_PATTERN, (cite) => ` ${cite.match(/\d+|[a-z]+/g).join('_')}_ `)
+    .replace(/[^\wà-ÿ ]/g, ' ');
 
 /** Returns the query's terms. A term is a list of substrings, any one of which matches. */
 const parseQuery = (query) => {
@@ -38,7 +38,7 @@ const parseQuery = (query) => {
   const keywords = words.filter((word) => !STOP_WORDS.has(word));
   // A lone stop word can be the start of a longer word that is still being typed.
   const wordTerms = (keywords.length + phrases.length > 0 ? keywords : words).map((word) => {
-    const stem = word.replace(/^([a-z]{3,}?)(ies|es|s)$/, (match, root) => root);
+    const stem = word.replace(/^([a-z]{3,}?)(ies|es|s)$/, '$1');
     return (
       SYNONYM_GROUPS.find((group) => group.includes(word.replace(/(...)s$/, '$1'))) ?? [stem]
     ).map((prefix) => ` ${prefix}`);

@@ -8,11 +8,12 @@ export const useNarration = (round, player) => {
   const bank = useBank();
   const settings = useAppStore((state) => state.settings);
   const narrationStatus = useAppStore((state) => state.narrationStatus);
+  const hasScreenReader = useAppStore((state) => state.hasScreenReader);
   const isFocused = useIsFocused();
   const { finishLine, dismissRuling, speakAs, fallBackToText } = useActions();
 
   const presentStep = useEffectEvent(() => {
-    const step = getNarrationStep(bank, round, player, settings);
+    const step = getNarrationStep(bank, round, player, { ...settings, hasScreenReader });
     if (!step) return undefined;
     const advancePlayer = step.event === 'next' ? dismissRuling : finishLine;
     let timer;
@@ -35,6 +36,6 @@ export const useNarration = (round, player) => {
 
   useEffect(
     () => (isFocused && narrationStatus !== 'starting' ? presentStep() : undefined),
-    [player, narrationStatus, isFocused],
+    [player, narrationStatus, hasScreenReader, isFocused],
   );
 };

@@ -1,6 +1,7 @@
 import DoctrineDetail from '../components/bench/DoctrineDetail';
 import GroundCard from '../components/bench/GroundCard';
 import RuleCard from '../components/bench/RuleCard';
+import DeferredContent from '../components/common/DeferredContent';
 import ExpandableRow from '../components/common/ExpandableRow';
 import ListCard from '../components/common/ListCard';
 import Screen from '../components/common/Screen';
@@ -37,14 +38,16 @@ const BenchEntryScreen = ({ navigation, route }) => {
         </RuleCard>
       )}
       <GroundCard ground={ground} />
-      <ConceptSection
-        title="When to object"
-        concepts={concepts.filter(({ responseText }) => !responseText)}
-      />
-      <ConceptSection
-        title="Responses and predicates"
-        concepts={concepts.filter(({ responseText }) => responseText)}
-      />
+      <DeferredContent>
+        <ConceptSection
+          title="When to object"
+          concepts={concepts.filter(({ responseText }) => !responseText)}
+        />
+        <ConceptSection
+          title="Responses and predicates"
+          concepts={concepts.filter(({ responseText }) => responseText)}
+        />
+      </DeferredContent>
     </Screen>
   );
 };

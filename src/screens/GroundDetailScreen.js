@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import GroundCard from '../components/bench/GroundCard';
 import Button from '../components/common/Button';
 import Callout from '../components/common/Callout';
+import DeferredContent from '../components/common/DeferredContent';
 import ListCard from '../components/common/ListCard';
 import Screen from '../components/common/Screen';
 import Section from '../components/common/Section';
@@ -13,14 +14,15 @@ import { getGroundStat } from '../domain/scheduling';
 import { getGroundBreakdown } from '../domain/statistics';
 import { useActions, useBank, useFocusedStore } from '../hooks/useAppStore';
 import { useRoundLauncher } from '../hooks/useRoundLauncher';
+import { useRuledHistory } from '../hooks/useRuledHistory';
 import { formatCount } from '../utils/format';
 
 const GroundDetailScreen = ({ navigation, route }) => {
   const { groundId } = route.params;
   const bank = useBank();
   const today = useFocusedStore((state) => state.today);
-  const attempts = useFocusedStore((state) => state.attempts);
-  const groundStat = useFocusedStore((state) => getGroundStat(state.groundStats, groundId));
+  const { attempts, groundStats } = useRuledHistory();
+  const groundStat = getGroundStat(groundStats, groundId);
   const { startDrill } = useActions();
   const launchRound = useRoundLauncher();
   const ground = bank.groundsById.get(groundId);
@@ -47,16 +49,18 @@ const GroundDetailScreen = ({ navigation, route }) => {
         </Callout>
       )}
       <GroundCard ground={ground} />
-      {conceptFigures.length > 0 && (
-        <Section title="By concept, weakest first">
-          <ListCard>
-            {conceptFigures.map(({ concept, ...figures }) => (
-              <AccuracyRow key={concept.id} title={concept.name} {...figures} />
-            ))}
-          </ListCard>
-        </Section>
-      )}
-      {recentAttempts.length > 0 && <RecentAttempts attempts={recentAttempts} />}
+      <DeferredContent>
+        {conceptFigures.length > 0 && (
+          <Section title="By concept, weakest first">
+            <ListCard>
+              {conceptFigures.map(({ concept, ...figures }) => (
+                <AccuracyRow key={concept.id} title={concept.name} {...figures} />
+              ))}
+            </ListCard>
+          </Section>
+        )}
+        {recentAttempts.length > 0 && <RecentAttempts attempts={recentAttempts} />}
+      </DeferredContent>
     </Screen>
   );
 };

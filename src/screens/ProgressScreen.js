@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import Button from '../components/common/Button';
 import EmptyState from '../components/common/EmptyState';
-import ListCard from '../components/common/ListCard';
+import GroundSections from '../components/common/GroundSections';
 import Screen from '../components/common/Screen';
 import Section from '../components/common/Section';
 import StatTile from '../components/common/StatTile';
@@ -13,6 +13,7 @@ import { getDailyTrend, getObjectorFigures } from '../domain/statistics';
 import { useActions, useBank, useFocusedStore } from '../hooks/useAppStore';
 import { useBenchNavigation } from '../hooks/useBenchNavigation';
 import { useRoundLauncher } from '../hooks/useRoundLauncher';
+import { useRuledHistory } from '../hooks/useRuledHistory';
 import { useTrendAttempts } from '../hooks/useTrendAttempts';
 import { commonStyles } from '../styles/commonStyles';
 import { formatPercent, formatSeconds } from '../utils/format';
@@ -43,7 +44,7 @@ const RecentFigures = ({ today }) => {
 const ProgressScreen = () => {
   const bank = useBank();
   const today = useFocusedStore((state) => state.today);
-  const groundStats = useFocusedStore((state) => state.groundStats);
+  const { groundStats } = useRuledHistory();
   const { startDrill } = useActions();
   const { benchCardAction } = useBenchNavigation();
   const launchRound = useRoundLauncher();
@@ -64,20 +65,16 @@ const ProgressScreen = () => {
           />
         </EmptyState>
       )}
-      {[...bank.groundsByGroup].map(([group, grounds]) => (
-        <Section key={group} title={group}>
-          <ListCard>
-            {grounds.map((ground) => (
-              <GroundRow
-                key={ground.id}
-                ground={ground}
-                groundStat={getGroundStat(groundStats, ground.id)}
-                today={today}
-              />
-            ))}
-          </ListCard>
-        </Section>
-      ))}
+      <GroundSections
+        renderRow={(ground) => (
+          <GroundRow
+            key={ground.id}
+            ground={ground}
+            groundStat={getGroundStat(groundStats, ground.id)}
+            today={today}
+          />
+        )}
+      />
     </Screen>
   );
 };

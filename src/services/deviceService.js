@@ -1,6 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { AppState, Platform } from 'react-native';
+import { AccessibilityInfo, AppState, Platform } from 'react-native';
 
 // A device can refuse a haptic or a wake lock, and a round works without either.
 const ignoreRefusal = () => {};
@@ -28,4 +28,13 @@ const playHaptic = () => {
   if (Platform.OS !== 'web') impactAsync(ImpactFeedbackStyle.Light).catch(ignoreRefusal);
 };
 
-export const deviceService = { subscribeToForeground, keepScreenAwake, playHaptic };
+// A browser cannot tell, and react-native-web always answers true.
+const detectScreenReader = async () =>
+  Platform.OS !== 'web' && AccessibilityInfo.isScreenReaderEnabled();
+
+export const deviceService = {
+  detectScreenReader,
+  subscribeToForeground,
+  keepScreenAwake,
+  playHaptic,
+};

@@ -30,6 +30,7 @@ export const createStorageService = ({ storage, clock, random }, { onReadFailure
   let journal = new Map();
   let indexedKeys = [];
   let reader = null;
+  let hasUnsavedSettings = false;
   let lastSuffixMs = 0;
 
   // Sorts by creation time. The random part keeps an unlisted key from being overwritten.
@@ -39,10 +40,15 @@ export const createStorageService = ({ storage, clock, random }, { onReadFailure
   };
 
   let log = createSegmentLog(createKeySuffix);
-  const queue = createWriteQueue(storage, { onWrite: (key) => journal.delete(key), onFlush });
+  const queue = createWriteQueue(storage, {
+    onWrite: (key) => journal.delete(key),
+    onFlush: (hasFailure) => onFlush(hasFailure || hasUnsavedSettings),
+  });
 
   const enqueueWrite = (key, getValue) => {
     if (!protectedKeys.has(key)) queue.enqueueWrite(key, getValue);
+    // Every other protected key is restored from the log at the next launch.
+    else if (key === STORAGE_KEYS.settings) hasUnsavedSettings = true;
   };
 
   const enqueueIndex = () => {
@@ -123,6 +129,7 @@ export const createStorageService = ({ storage, clock, random }, { onReadFailure
     [log, journal] = [nextLog, nextJournal];
     queue.discardWrites();
     protectedKeys.clear();
+    hasUnsavedSettings = false;
   };
 
   /**

@@ -75,6 +75,7 @@ export const createBackupSlice = ({ set, get, storageService, files, clock }) =>
 
     /** Reads from memory, so the file also holds answers that storage refused. */
     exportProgress: async () => {
+      get().pauseRound();
       try {
         await get().loadContent();
         const text = await runWithProgress('Exporting progress', (onProgress) =>

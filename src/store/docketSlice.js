@@ -1,3 +1,4 @@
+import { DOCKET_SIZE } from '../constants/modes';
 import { getLocalDay, getNextMidnightMs } from '../domain/calendar';
 import { addDocket, findDocket } from '../domain/docket';
 import { selectDocketItemIds } from '../domain/docketBuilder';
@@ -6,15 +7,16 @@ const MS_PER_MINUTE = 60000;
 
 export const createDocketSlice = ({ set, get, clock, random }) => {
   const buildDocketIfMissing = () => {
-    const { bank, attempts, groundStats, docketState, today, commitState } = get();
-    const docket = findDocket(docketState, today);
+    const { bank, rounds, attempts, groundStats, docketState, today, commitState } = get();
     // An update of the app can retire one of today's items.
-    if (
-      docket?.scenarioIds.length > 0 &&
-      docket.scenarioIds.every((id) => bank.scenariosById.has(id))
-    )
-      return;
-    const scenarioIds = selectDocketItemIds({ bank, attempts, groundStats, today, random });
+    const isUsable = (ids) => ids?.length > 0 && ids.every((id) => bank.scenariosById.has(id));
+    if (isUsable(findDocket(docketState, today)?.scenarioIds)) return;
+    // If the stored docket was unreadable, today's round still holds its items.
+    const playedIds = rounds.findLast(({ docketDay }) => docketDay === today)?.itemIds;
+    const scenarioIds =
+      playedIds?.length === DOCKET_SIZE && isUsable(playedIds)
+        ? playedIds
+        : selectDocketItemIds({ bank, attempts, groundStats, today, random });
     commitState({ docketState: addDocket(docketState, { day: today, scenarioIds }) });
   };
 

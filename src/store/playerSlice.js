@@ -4,7 +4,7 @@ import { createAttempt, createResponseCall } from '../domain/grading';
 import { addStrayObjection } from '../domain/hearing';
 import { listPromotions } from '../domain/mastery';
 import { acceptsEvent, createPlayer, getElapsedMs, reducePlayer } from '../domain/playerMachine';
-import { matchGround } from '../domain/recall';
+import { readTypedGround } from '../domain/recall';
 import { MAX_FREE_TEXT_LENGTH } from '../domain/recordSchemas';
 import { appendAttempt, getRules, isOpen } from '../domain/round';
 import { getItemLines, getItemScenario } from '../domain/transcript';
@@ -136,7 +136,7 @@ export const createPlayerSlice = ({ set, get, clock }) => {
         recordCall({
           answer: 'object',
           freeText,
-          groundGiven: matchGround(freeText, get().bank.grounds),
+          groundGiven: readTypedGround(freeText, get().bank.grounds, getScenario()),
         }),
       );
     },

@@ -65,11 +65,16 @@ export const createRoundStartSlice = ({ set, get, clock, random }) => {
     updateSetup: (changes) => set({ setup: { ...get().setup, ...changes } }),
 
     startSetupRound: async () => {
-      if (!get().bank) await get().loadContent();
+      if (!get().bank) {
+        await get().loadContent();
+        // Only the first of several taps made while loading starts a round.
+        if (!get().bank || get().player) return false;
+      }
       const { bank, setup, settings } = get();
-      return (
-        bank !== null &&
-        startFromPool(setup.mode, getPool(bank, setup), setup.isListenOnly && settings.voiceOn)
+      return startFromPool(
+        setup.mode,
+        getPool(bank, setup),
+        setup.isListenOnly && settings.voiceOn,
       );
     },
 

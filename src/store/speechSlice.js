@@ -3,7 +3,7 @@ import { createSpeechService } from '../services/speechService';
 
 const FALLBACK_MESSAGE = 'Speech is not available, so the record is shown as text.';
 
-export const createSpeechSlice = ({ set, get, speechEngine }) => {
+export const createSpeechSlice = ({ set, get, speechEngine, device }) => {
   const speechService = createSpeechService(speechEngine);
 
   const receiveVoices = (voices) => {
@@ -18,6 +18,7 @@ export const createSpeechSlice = ({ set, get, speechEngine }) => {
     voices: null,
     // off | starting | on, for the round in the player.
     narrationStatus: 'off',
+    hasScreenReader: false,
 
     /** Asks again while none is known, because an engine's list can be empty at first. */
     refreshVoices: () => {
@@ -31,6 +32,7 @@ export const createSpeechSlice = ({ set, get, speechEngine }) => {
       const voiceStatus = get().voices?.length ? 'on' : 'starting';
       set({ narrationStatus: isVoiceOn ? voiceStatus : 'off' });
       if (isVoiceOn) get().refreshVoices();
+      device.detectScreenReader().then((hasScreenReader) => set({ hasScreenReader }));
     },
 
     fallBackToText: () => {

@@ -46,6 +46,16 @@ test('an untouched hearing runs to its debrief, where each missed objection is w
   expect((await readStoredHistory(page)).attempts).toHaveLength(HEARING.scenarios.length);
 });
 
+test('a double tap advances a hearing by one line', async ({ page }) => {
+  await page.clock.install();
+  await openApp(page, { settings: { hearingPace: 'manual' } });
+  await openHearing(page, HEARING);
+  await page.clock.pauseAt(Date.now() + 60000);
+  await getTranscript(page).dblclick({ delay: 40 });
+  await expect(getTranscript(page)).toContainText(HEARING.scenarios[0].lines[0].text);
+  await expect(getTranscript(page)).not.toContainText(HEARING.scenarios[0].lines[1].text);
+});
+
 test('a hearing resumes after a reload, and a needless objection lowers its best score', async ({
   page,
 }) => {

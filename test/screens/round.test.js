@@ -28,7 +28,7 @@ test('a new user accepts the disclaimer and plays a Practice round', async () =>
   expect(listStoredAttempts(services)).toHaveLength(5);
   expect(services.device.playHaptic).toHaveBeenCalledTimes(5);
   expect(announceSpy.mock.calls.map(([text]) => text)).toEqual(
-    expect.arrayContaining(['I was at work.', 'Sustained. Right moment, right ground']),
+    expect.arrayContaining(['Answer: I was at work.', 'Sustained. Right moment, right ground']),
   );
 });
 
@@ -68,4 +68,13 @@ test('a render error offers a restart, and an export that holds the last answer'
   await advanceTime(200);
   expect(JSON.parse(files.exportFile.mock.lastCall[1]).attempts).toHaveLength(1);
   consoleSpy.mockRestore();
+});
+
+test("with a screen reader, Trial's clock waits until the lines have been announced", async () => {
+  const services = await renderApp();
+  services.device.detectScreenReader.mockResolvedValue(true);
+  await startMode('Trial');
+  await advanceTime(REVEAL_ITEM_MS + 5000);
+  await answerCorrectly();
+  expect(listStoredAttempts(services)[0].responseMs).toBeLessThanOrEqual(5000 - 14 * 280);
 });

@@ -41,6 +41,7 @@ export const getCurrentScenario = ({ state }) =>
   getItemScenario(state.bank, state.playerRound, state.player.itemIndex);
 
 export const revealItem = (app) => {
+  if (app.state.player.isPaused) throw new Error('Cannot reveal an item: isPaused=true');
   while (['revealing', 'reading'].includes(app.state.player.phase)) app.state.finishLine();
 };
 

@@ -30,6 +30,7 @@ export const createTestServices = (overrides) => ({
     subscribeToForeground: jest.fn(() => () => {}),
     keepScreenAwake: () => () => {},
     playHaptic: jest.fn(),
+    detectScreenReader: jest.fn(async () => false),
   },
   tabLock: { acquireLock: async () => {} },
   random: createSeededRandom((seed += 1)),

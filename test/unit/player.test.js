@@ -1,5 +1,6 @@
-import { listRuledIndexes } from '../../src/domain/round';
+import { getRuledHistory, listRuledIndexes } from '../../src/domain/round';
 import { getLineDelays, getRevealDelayMs } from '../../src/domain/pacing';
+import { createAppStore } from '../../src/store/createAppStore';
 import { fixtureContent, getScenario } from '../fixtures/fixtureBank';
 import {
   answerItem,
@@ -9,6 +10,8 @@ import {
   revealItem,
   startRound,
 } from '../support/storeDriver';
+
+import { createTestServices } from '../support/testServices';
 
 const startAtDecision = async (setup) => {
   const app = await launchApp();
@@ -68,6 +71,19 @@ test('Practice has no deadline or response time, and its picker can be cancelled
   expect(app.state.attempts).toMatchObject([{ answer: 'withhold', responseMs: null }]);
 });
 
+test('two taps on Start while the bank loads start one round, with no dialog', async () => {
+  const store = createAppStore(createTestServices());
+  const { startSetupRound } = store.getState();
+  expect(await Promise.all([startSetupRound(), startSetupRound()])).toEqual([true, false]);
+  expect(store.getState().dialog).toBeNull();
+});
+
+test('an export pauses the round', async () => {
+  const app = await startAtDecision({ mode: 'trial' });
+  await app.state.exportProgress();
+  expect(app.state.player.isPaused).toBe(true);
+});
+
 test('blank free text is not an attempt', async () => {
   const app = await startAtDecision({ mode: 'recall' });
   app.state.raiseObjection();
@@ -85,8 +101,10 @@ test('Pairs shows no ruling until both twins are answered', async () => {
     'revealing',
     [],
   ]);
+  expect(getRuledHistory(app.state)).toEqual({ attempts: [], groundStats: new Map() });
   revealItem(app);
   app.state.withholdObjection();
+  expect(getRuledHistory(app.state).attempts).toHaveLength(2);
   expect([app.state.player.phase, listRuledIndexes(app.state.playerRound)]).toEqual([
     'ruling',
     [1],

@@ -199,3 +199,15 @@ describe('isScopeObjection', () => {
     expect(matchGround(text, grounds)).toBe(expectedId);
   });
 });
+
+test.each(['not hearsay', "It's not leading", 'no objection, not hearsay'])(
+  'the denial "%s" names no ground',
+  (text) => {
+    expect(matchGround(text, grounds)).toBeNull();
+  },
+);
+
+test('a sustainable ground counts when a more specific one is joined to it', () => {
+  const scenario = { correctGround: 'relevance', acceptableGrounds: [], cite: 'Tex. R. Evid. 401' };
+  expect(readTypedGround('irrelevant and prejudicial', grounds, scenario)).toBe('relevance');
+});

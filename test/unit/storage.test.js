@@ -79,6 +79,10 @@ describe.each(READ_KEYS)('the key %s', (failingKey) => {
       expect(app.state.toastMessages).toEqual([expect.stringContaining('could not be read')]);
       await changeEveryKey(app);
       expect(storage.values.get(failingKey)).toBe(entries[failingKey]);
+      expect(app.state.hasUnsavedData).toBe(failingKey === 'settings.v1');
+      expect(app.state.docketState.dockets[0].scenarioIds).toEqual(
+        JSON.parse(entries['docket.v1']).scenarioIds,
+      );
       expect((await relaunchApp(app)).state.attempts).toHaveLength(612);
     },
   );
@@ -118,6 +122,7 @@ test('an answer that a full disk refused is flagged, exported, and saved at the 
   expect(app.state.hasUnsavedData).toBe(true);
   expect(JSON.parse(await exportText(app)).attempts).toHaveLength(1);
   app.storage.maxTotalLength = Infinity;
+  app.state.resumeRound();
   answerItem(app);
   await new Promise(setImmediate);
   expect(app.state.hasUnsavedData).toBe(false);

@@ -13,11 +13,7 @@ const Screen = ({ children, footer, isScrollable = true, ...headerProps }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const insetStyle = {
-    paddingBottom: hasTabBar ? 0 : insets.bottom,
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
-  };
+  const insetStyle = { paddingBottom: hasTabBar ? 0 : insets.bottom };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <Header {...headerProps} />

@@ -14,9 +14,7 @@ const HearingButtons = ({ phase }) => {
   if (phase === 'briefing') return <CallButton title="Begin" icon="play" onPress={finishLine} />;
   return (
     <>
-      {isManualPace && (
-        <CallButton title="Next line" variant="secondary" isRepeatable onPress={finishLine} />
-      )}
+      {isManualPace && <CallButton title="Next line" variant="secondary" onPress={finishLine} />}
       <CallButton title="Object" icon="object" onPress={raiseObjection} />
     </>
   );

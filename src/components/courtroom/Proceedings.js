@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { EXAMINATION_LABELS, TOPIC_LABELS } from '../../constants/labels';
+import { EXAMINATION_LABELS, SPEAKER_ROLE_LABELS, TOPIC_LABELS } from '../../constants/labels';
 import { getBriefing, getRecordLines } from '../../domain/transcript';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useActions, useAppStore, useBank } from '../../hooks/useAppStore';
@@ -23,7 +23,9 @@ const Proceedings = ({ round, player: { itemIndex, phase }, lines }) => {
     : itemIndex / itemCount;
   const briefingText = `${clientText} ${contextText}`;
 
-  useAnnouncement(!isSpoken && (lines.at(-1)?.text ?? briefingText));
+  const lastLine = lines.at(-1);
+  const lineText = lastLine && `${SPEAKER_ROLE_LABELS[lastLine.speaker]}: ${lastLine.text}`;
+  useAnnouncement(!isSpoken && (lineText ?? briefingText));
 
   return (
     <View style={[commonStyles.column, styles.container]}>
@@ -41,6 +43,8 @@ const Proceedings = ({ round, player: { itemIndex, phase }, lines }) => {
           }
           lines={lines}
           isLastLineCurrent={phase !== 'revealing'}
+          // In a hearing, the second tap of a double tap would waive the line that the first revealed.
+          isTapRepeatable={!isHearing}
           onPress={finishLine}
         />
       </View>

@@ -1,7 +1,8 @@
 import { useRef, useState } from 'react';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SCROLL_REGION_PROPS } from '../../utils/focus';
 import Card from '../common/Card';
+import Touchable from '../common/Touchable';
 import RevealedLine from './RevealedLine';
 
 const MAX_PINNED_HEIGHT_RATIO = 0.3;
@@ -10,7 +11,7 @@ const MAX_PINNED_HEIGHT_RATIO = 0.3;
  * The revealed lines, scrolled to the start of the newest. `briefing` is pinned above them, unless
  * it would crowd them out; then it scrolls with them. A tap on the lines calls `onPress`.
  */
-const Transcript = ({ briefing, lines, isLastLineCurrent, onPress }) => {
+const Transcript = ({ briefing, lines, isLastLineCurrent, isTapRepeatable, onPress }) => {
   const scrollRef = useRef(null);
   const lastLineTopRef = useRef(0);
   const [briefingHeight, setBriefingHeight] = useState(0);
@@ -41,12 +42,14 @@ const Transcript = ({ briefing, lines, isLastLineCurrent, onPress }) => {
           onContentSizeChange={scrollToLastLine}
           {...SCROLL_REGION_PROPS}
         >
-          <Pressable
+          <Touchable
+            role="none"
+            isRepeatable={isTapRepeatable}
             accessible={false}
             tabIndex={-1}
             testID="transcript"
             style={[styles.lines, isPinned && styles.paddedLines]}
-            onPress={() => onPress()}
+            onPress={onPress}
           >
             {!isPinned && measuredBriefing}
             {lines.map((line, index) => (
@@ -59,7 +62,7 @@ const Transcript = ({ briefing, lines, isLastLineCurrent, onPress }) => {
                 />
               </View>
             ))}
-          </Pressable>
+          </Touchable>
         </ScrollView>
       </Card>
     </>

@@ -1,6 +1,7 @@
-import { useCallback, useRef } from 'react';
-import { View } from 'react-native';
+import { memo, useRef } from 'react';
+import { Platform, View } from 'react-native';
 import { SwipeListView } from 'react-native-swipe-list-view';
+import { useRoundDeletion } from '../../hooks/useRoundDeletion';
 import { createStylesHook } from '../../hooks/useTheme';
 import { commonStyles, SCREEN_PADDING } from '../../styles/commonStyles';
 import Icon from '../common/Icon';
@@ -8,18 +9,18 @@ import RoundRow from './RoundRow';
 
 const DELETE_SWIPE_DISTANCE = 80;
 
-/** A virtualized list of rounds. Swiping a row left calls `onDelete`, like its button. */
-const RoundList = ({ rounds, onOpen, onDelete }) => {
+/** A virtualized list of rounds. Swiping a row left offers to delete it, like its button. */
+const RoundList = ({ rounds }) => {
   const styles = useStyles();
   // With a mouse, the end of a drag is also a click on the row.
   const isSwipingRef = useRef(false);
-  const openRound = useCallback((round) => isSwipingRef.current || onOpen(round), [onOpen]);
+  const confirmDeletion = useRoundDeletion();
 
   const finishSwipe = (roundId, { translateX }) => {
     setTimeout(() => {
       isSwipingRef.current = false;
     });
-    if (translateX < -DELETE_SWIPE_DISTANCE) onDelete(rounds.find(({ id }) => id === roundId));
+    if (translateX < -DELETE_SWIPE_DISTANCE) confirmDeletion(roundId);
   };
 
   return (
@@ -30,15 +31,20 @@ const RoundList = ({ rounds, onOpen, onDelete }) => {
       swipeRowStyle={styles.row}
       initialNumToRender={11}
       windowSize={5}
+      maxToRenderPerBatch={5}
       disableRightSwipe
       closeOnRowPress={false}
       recalculateHiddenLayout
       useNativeDriver={false}
       swipeGestureBegan={() => {
-        isSwipingRef.current = true;
+        isSwipingRef.current = Platform.OS === 'web';
+      }}
+      // A scroll cancels a swipe without swipeGestureEnded.
+      onScroll={() => {
+        isSwipingRef.current = false;
       }}
       swipeGestureEnded={finishSwipe}
-      renderItem={({ item }) => <RoundRow round={item} onOpen={openRound} onDelete={onDelete} />}
+      renderItem={({ item }) => <RoundRow round={item} isSwipingRef={isSwipingRef} />}
       renderHiddenItem={() => (
         <View style={styles.deleteBackground}>
           <Icon name="delete" color="error" />
@@ -61,4 +67,4 @@ const useStyles = createStylesHook((colors) => ({
   },
 }));
 
-export default RoundList;
+export default memo(RoundList);

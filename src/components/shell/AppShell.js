@@ -1,5 +1,7 @@
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../../hooks/useTheme';
+import { commonStyles } from '../../styles/commonStyles';
 import DialogHost from './DialogHost';
 import OverlayHost from './OverlayHost';
 import TapShield from './TapShield';
@@ -8,13 +10,16 @@ import ToastHost from './ToastHost';
 /** The layers above every screen, from lowest to highest. */
 const AppShell = ({ children }) => {
   const styles = useStyles();
+  const { left, right } = useSafeAreaInsets();
   return (
     <View style={styles.shell}>
-      <OverlayHost>
-        {children}
-        <DialogHost />
-      </OverlayHost>
-      <ToastHost />
+      <View style={[commonStyles.fill, { marginLeft: left, marginRight: right }]}>
+        <OverlayHost>
+          {children}
+          <DialogHost />
+        </OverlayHost>
+        <ToastHost />
+      </View>
       <TapShield />
     </View>
   );
