@@ -23,7 +23,16 @@ const zones = [
 module.exports = [
   { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'test-results/'] },
   ...expoConfig,
-  { rules: { 'import/no-restricted-paths': ['error', { zones }], 'no-unused-vars': 'error' } },
+  {
+    rules: {
+      'import/no-restricted-paths': ['error', { zones }],
+      'import/order': [
+        'error',
+        { alphabetize: { order: 'asc', caseInsensitive: true }, 'newlines-between': 'never' },
+      ],
+      'no-unused-vars': 'error',
+    },
+  },
   {
     files: ['src/domain/**'],
     rules: {

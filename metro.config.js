@@ -7,7 +7,4 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// A browser compiles a parenthesized module factory while it streams the script, off the main thread.
-config.transformer.minifierConfig.output.wrap_func_args = true;
-
 module.exports = config;

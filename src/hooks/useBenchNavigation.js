@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { useActions, useAppStore } from './useAppStore';
+import { useNavigation } from './useScreenContext';
 
 const selectHasUnansweredRecallItem = ({ openRound, player }) =>
   openRound?.mode === 'recall' && player?.phase !== 'ruling';

@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { getNarrationStep } from '../domain/narration';
 import { useActions, useAppStore, useBank } from './useAppStore';
+import { useIsFocused } from './useScreenContext';
 
 /** Drives the line reveal: speaks the current step if voice is on, waits, then moves the player on. */
 export const useNarration = (round, player) => {

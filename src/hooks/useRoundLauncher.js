@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation } from './useScreenContext';
 
 /** Returns a function that awaits a `start…` action's result and then opens the Courtroom. */
 export const useRoundLauncher = (navigationMethod = 'navigate') => {

@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useActions, useAppStore } from './useAppStore';
 import { useKeyboardShortcuts } from './useKeyboardShortcuts';
+import { useIsFocused } from './useScreenContext';
 
 /** The player's state machine ignores a key that its current phase does not accept. */
 export const useRoundShortcuts = ({ input }, { phase, isPaused }) => {

@@ -1,15 +1,14 @@
 import { useFonts } from 'expo-font';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
 import { useActions, useAppStore } from '../hooks/useAppStore';
 import DisclaimerScreen from '../screens/DisclaimerScreen';
 import LoadErrorScreen from '../screens/LoadErrorScreen';
 import OtherTabScreen from '../screens/OtherTabScreen';
 import { FONT_FILES } from '../styles/typography';
-import { DeferredScreensContext, useDeferredLoading } from './DeferredScreen';
-import RootNavigator from './RootNavigator';
+import DeferredNavigator from './DeferredNavigator';
 
-/** Chooses between the blocking screens and the navigator. */
+/** Chooses the first screen, and then loads the bank, the history and the navigator. */
 const LaunchGate = () => {
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const hasSettings = useAppStore((state) => state.settings !== null);
@@ -18,23 +17,26 @@ const LaunchGate = () => {
   );
   const isTabBlocked = useAppStore((state) => state.isTabBlocked);
   const hasLoadError = useAppStore((state) => state.hasLoadError);
-  const { loadSettings } = useActions();
+  const { loadContent, reportLoadError } = useActions();
+  const [navigatorModule, setNavigatorModule] = useState(null);
   const isReady = hasSettings && (areFontsLoaded || fontError !== null);
-  const deferredScreens = useDeferredLoading(isReady);
 
   useAppLifecycle();
   useEffect(() => {
-    loadSettings();
-  }, [loadSettings]);
+    if (!isReady) return;
+    Promise.all([import('./RootNavigator'), loadContent()]).then(
+      ([module]) => setNavigatorModule(module),
+      reportLoadError,
+    );
+  }, [isReady, loadContent, reportLoadError]);
 
   if (isTabBlocked) return <OtherTabScreen />;
   if (hasLoadError) return <LoadErrorScreen />;
   if (!isReady) return null;
-  if (!hasAcceptedDisclaimer) return <DisclaimerScreen />;
-  return (
-    <DeferredScreensContext value={deferredScreens}>
-      <RootNavigator />
-    </DeferredScreensContext>
+  return hasAcceptedDisclaimer ? (
+    <DeferredNavigator Navigator={navigatorModule?.default} />
+  ) : (
+    <DisclaimerScreen />
   );
 };
 

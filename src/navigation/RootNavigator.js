@@ -1,29 +1,32 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
-import { APP_NAME } from '../constants/notices';
+import { FocusContext, NavigationContext, TabBarContext } from '../hooks/useScreenContext';
 import { useColors } from '../hooks/useTheme';
+import AboutScreen from '../screens/AboutScreen';
+import BenchCardScreen from '../screens/BenchCardScreen';
+import BenchEntryScreen from '../screens/BenchEntryScreen';
+import CourtroomScreen from '../screens/CourtroomScreen';
+import DocketScreen from '../screens/DocketScreen';
+import GroundDetailScreen from '../screens/GroundDetailScreen';
+import HearingsScreen from '../screens/HearingsScreen';
+import HistoryScreen from '../screens/HistoryScreen';
+import MakingRecordScreen from '../screens/MakingRecordScreen';
+import ProgressScreen from '../screens/ProgressScreen';
+import RoundSummaryScreen from '../screens/RoundSummaryScreen';
+import SettingsScreen from '../screens/SettingsScreen';
 import TrainScreen from '../screens/TrainScreen';
-import DeferredScreen from './DeferredScreen';
 import TabBar from './TabBar';
 
 const Tab = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
-
-const DEFERRED_TAB_NAMES = ['Docket', 'Progress', 'History', 'Settings'];
-const STACK_SCREEN_NAMES = [
-  'Courtroom',
-  'RoundSummary',
-  'GroundDetail',
-  'Hearings',
-  'BenchCard',
-  'BenchEntry',
-  'MakingRecord',
-  'About',
-];
-const SCREEN_OPTIONS = { headerShown: false };
 
 // Connects a browser's Back button. Every screen has the same URL, so any static host can serve it.
 const LINKING = {
@@ -33,30 +36,61 @@ const LINKING = {
   getStateFromPath: () => undefined,
 };
 
-const renderTabBar = (props) => <TabBar {...props} />;
-
-const Tabs = () => (
-  <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
-    <Tab.Screen name="Train" component={TrainScreen} />
-    {DEFERRED_TAB_NAMES.map((name) => (
-      <Tab.Screen key={name} name={name} component={DeferredScreen} />
-    ))}
-  </Tab.Navigator>
+const ScreenProvider = ({ navigation, children }) => (
+  <NavigationContext value={navigation}>
+    <FocusContext value={useIsFocused()}>{children}</FocusContext>
+  </NavigationContext>
 );
 
-const RootNavigator = () => {
+const NAVIGATOR_PROPS = {
+  screenOptions: { headerShown: false },
+  screenLayout: (props) => <ScreenProvider {...props} />,
+};
+
+const renderTabBar = ({ state, navigation }) => (
+  <TabBar activeName={state.routeNames[state.index]} onSelect={navigation.navigate} />
+);
+
+const Tabs = () => (
+  <TabBarContext value>
+    <Tab.Navigator {...NAVIGATOR_PROPS} tabBar={renderTabBar}>
+      <Tab.Screen name="Train" component={TrainScreen} />
+      <Tab.Screen name="Docket" component={DocketScreen} />
+      <Tab.Screen name="Progress" component={ProgressScreen} />
+      <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  </TabBarContext>
+);
+
+/** `requestedRouteName` is a route that the user asked for before this navigator had loaded. */
+const RootNavigator = ({ requestedRouteName }) => {
   const { background } = useColors();
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (isReady && requestedRouteName) navigationRef.navigate(requestedRouteName);
+  }, [isReady, requestedRouteName, navigationRef]);
+
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
       linking={LINKING}
-      documentTitle={{ formatter: () => APP_NAME }}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator {...NAVIGATOR_PROPS}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        {STACK_SCREEN_NAMES.map((name) => (
-          <Stack.Screen key={name} name={name} component={DeferredScreen} />
-        ))}
+        <Stack.Screen name="Courtroom" component={CourtroomScreen} />
+        <Stack.Screen name="RoundSummary" component={RoundSummaryScreen} />
+        <Stack.Screen name="GroundDetail" component={GroundDetailScreen} />
+        <Stack.Screen name="Hearings" component={HearingsScreen} />
+        <Stack.Screen name="BenchCard" component={BenchCardScreen} />
+        <Stack.Screen name="BenchEntry" component={BenchEntryScreen} />
+        <Stack.Screen name="MakingRecord" component={MakingRecordScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../components/common/AppText';
 import Icon from '../components/common/Icon';
 import Touchable from '../components/common/Touchable';
@@ -15,25 +16,26 @@ const TAB_ICONS = {
   Settings: 'settings',
 };
 
-const TabBar = ({ state, navigation, insets }) => {
+const TabBar = ({ activeName, onSelect }) => {
+  const insets = useSafeAreaInsets();
   const styles = useStyles();
   const docketStatus = useDocketStatus();
   const remainingCount = docketStatus ? DOCKET_SIZE - docketStatus.completedCount : 0;
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={[commonStyles.column, styles.tabs]}>
-        {state.routes.map(({ key, name }, index) => {
-          const isActive = index === state.index;
+        {Object.keys(TAB_ICONS).map((name) => {
+          const isActive = name === activeName;
           const color = isActive ? 'tabActive' : 'tabInactive';
           const hasCount = name === 'Docket' && remainingCount > 0;
           return (
             <Touchable
-              key={key}
+              key={name}
               role="tab"
               label={hasCount ? `${name}, ${remainingCount} left` : name}
               aria-selected={isActive}
               style={styles.tab}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => onSelect(name)}
             >
               {isActive && <View style={styles.indicator} />}
               <Icon name={TAB_ICONS[name]} color={color} />

@@ -12,6 +12,7 @@ import { getPool } from '../domain/roundBuilder';
 import { useActions, useAppStore, useBank } from '../hooks/useAppStore';
 import { useBenchNavigation } from '../hooks/useBenchNavigation';
 import { useRoundLauncher } from '../hooks/useRoundLauncher';
+import { useNavigation } from '../hooks/useScreenContext';
 import { commonStyles } from '../styles/commonStyles';
 
 const StartButton = ({ setup }) => {
@@ -39,7 +40,8 @@ const StartButton = ({ setup }) => {
   );
 };
 
-const TrainScreen = ({ navigation }) => {
+const TrainScreen = () => {
+  const navigation = useNavigation();
   const setup = useAppStore((state) => state.setup);
   const { updateSetup } = useActions();
   const { benchCardAction } = useBenchNavigation();

@@ -22,8 +22,9 @@ const SLICE_CREATORS = [
   createBackupSlice,
 ];
 
-export const createAppStore = (services) =>
-  createStore((set, get) => {
+/** Creates the store and starts the first stage of the launch. */
+export const createAppStore = (services) => {
+  const store = createStore((set, get) => {
     const storageService = createStorageService(services, {
       onReadFailure: () => get().showToast(READ_FAILURE_MESSAGE),
       onFlush: (hasUnsavedData) => set({ hasUnsavedData }),
@@ -33,3 +34,6 @@ export const createAppStore = (services) =>
     );
     return Object.assign({ device: services.device }, ...slices);
   });
+  store.getState().loadSettings();
+  return store;
+};

@@ -64,6 +64,10 @@ export const createRoundStartSlice = ({ set, get, clock, random }) => {
     setup: DEFAULT_SETUP,
     updateSetup: (changes) => set({ setup: { ...get().setup, ...changes } }),
 
+    // Train mounts again when the navigator has loaded, and an open filter must stay open.
+    openFilterTitle: null,
+    setOpenFilterTitle: (openFilterTitle) => set({ openFilterTitle }),
+
     startSetupRound: async () => {
       if (!get().bank) {
         await get().loadContent();

@@ -79,6 +79,21 @@ test('a reload in mid-round resumes with no answer lost', async ({ page }) => {
   await expect(getText(page, '5 of 5')).toBeVisible();
 });
 
+test('Train works before the bank has loaded, and an early Start opens one round', async ({
+  page,
+}) => {
+  await openApp(page);
+  const bankRoute = new Promise((resolve) =>
+    page.route(/bankService/, resolve).then(() => page.reload({ waitUntil: 'commit' })),
+  );
+  await page.waitForRequest(/bankService/);
+  await configureRound(page, { mode: 'Traps', topics: ['Support'], length: 5 });
+  await tapButton(page, 'Start');
+  await tapButton(page, 'Start');
+  await (await bankRoute).continue();
+  await expect(getHeading(page, 'Traps · 1 of 5')).toBeVisible();
+});
+
 test('a double tap records one attempt and does not operate Next', async ({ page }) => {
   await page.clock.install();
   await openRoundOf(page, 'practice', [HEARSAY_ITEM, LEADING_ITEM]);

@@ -1,5 +1,5 @@
-import { getRuledHistory, listRuledIndexes } from '../../src/domain/round';
 import { getLineDelays, getRevealDelayMs } from '../../src/domain/pacing';
+import { getRuledHistory, listRuledIndexes } from '../../src/domain/round';
 import { createAppStore } from '../../src/store/createAppStore';
 import { fixtureContent, getScenario } from '../fixtures/fixtureBank';
 import {
@@ -10,7 +10,6 @@ import {
   revealItem,
   startRound,
 } from '../support/storeDriver';
-
 import { createTestServices } from '../support/testServices';
 
 const startAtDecision = async (setup) => {

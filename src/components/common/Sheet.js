@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsFocused } from '../../hooks/useScreenContext';
 import { createStylesHook } from '../../hooks/useTheme';
 import { commonStyles, SCREEN_PADDING } from '../../styles/commonStyles';
 import { SCROLL_REGION_PROPS } from '../../utils/focus';

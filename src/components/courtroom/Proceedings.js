@@ -4,7 +4,6 @@ import { getBriefing, getRecordLines } from '../../domain/transcript';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useActions, useAppStore, useBank } from '../../hooks/useAppStore';
 import { commonStyles, SCREEN_PADDING } from '../../styles/commonStyles';
-
 import { joinDetails } from '../../utils/format';
 import Callout from '../common/Callout';
 import ProgressBar from '../common/ProgressBar';

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isOpen } from '../../domain/round';
@@ -6,6 +5,7 @@ import { useActions } from '../../hooks/useAppStore';
 import { useRoundDeletion } from '../../hooks/useRoundDeletion';
 import { useRoundLabels } from '../../hooks/useRoundLabels';
 import { useRoundLauncher } from '../../hooks/useRoundLauncher';
+import { useNavigation } from '../../hooks/useScreenContext';
 import { commonStyles } from '../../styles/commonStyles';
 import Card from '../common/Card';
 import Icon from '../common/Icon';

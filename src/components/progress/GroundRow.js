@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { MASTERY_LABELS, MASTERY_TONES } from '../../constants/labels';
 import { formatDueDay } from '../../domain/calendar';
 import { getMastery } from '../../domain/mastery';
 import { getAccuracy } from '../../domain/scheduling';
+import { useNavigation } from '../../hooks/useScreenContext';
 import Badge from '../common/Badge';
 import Touchable from '../common/Touchable';
 import AccuracyRow from './AccuracyRow';

@@ -1,7 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { useActions, useAppStore, useBank } from '../../hooks/useAppStore';
+import { useIsFocused } from '../../hooks/useScreenContext';
 import SwitchRow from '../common/SwitchRow';
 
 const VOICE_RETRY_DELAY_MS = 5000;
@@ -13,18 +13,17 @@ const getNote = (isUnavailable, isOn) => {
 
 const VoiceSwitch = () => {
   const isLoaded = useBank() !== null;
+  const isFocused = useIsFocused();
   const isOn = useAppStore((state) => state.settings.voiceOn);
   const isUnavailable = useAppStore((state) => state.voices?.length === 0);
   const { refreshVoices, updateSettings } = useActions();
 
   // An engine that is still starting lists no voices, so an empty list is requested again.
-  useFocusEffect(
-    useCallback(() => {
-      if (!isLoaded) return undefined;
-      const timer = setTimeout(refreshVoices, isUnavailable ? VOICE_RETRY_DELAY_MS : 0);
-      return () => clearTimeout(timer);
-    }, [isLoaded, isUnavailable, refreshVoices]),
-  );
+  useEffect(() => {
+    if (!isLoaded || !isFocused) return undefined;
+    const timer = setTimeout(refreshVoices, isUnavailable ? VOICE_RETRY_DELAY_MS : 0);
+    return () => clearTimeout(timer);
+  }, [isLoaded, isFocused, isUnavailable, refreshVoices]);
 
   return (
     <SwitchRow

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { NO_VALUE_LABEL } from '../../constants/labels';
 import { DOCKET_SIZE } from '../../constants/modes';
 import { getCorrectRatio } from '../../domain/statistics';
 import { useDocketStatus } from '../../hooks/useDocketStatus';
+import { useNavigation } from '../../hooks/useScreenContext';
 import { useTrendAttempts } from '../../hooks/useTrendAttempts';
 import { commonStyles } from '../../styles/commonStyles';
 import { formatPercent } from '../../utils/format';

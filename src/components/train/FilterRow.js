@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useActions, useAppStore } from '../../hooks/useAppStore';
 import ButtonPair from '../common/ButtonPair';
 import ListRow from '../common/ListRow';
 import Sheet from '../common/Sheet';
@@ -12,8 +12,9 @@ const describeSelection = (names, allLabel) => {
 
 /** A row that opens a sheet of checkbox chips, its `children`. An empty selection means all. */
 const FilterRow = ({ title, allLabel, selectedNames, onClear, children }) => {
-  const [isOpen, setIsOpen] = useState(false);
-  const closeSheet = () => setIsOpen(false);
+  const isOpen = useAppStore((state) => state.openFilterTitle === title);
+  const { setOpenFilterTitle } = useActions();
+  const closeSheet = () => setOpenFilterTitle(null);
   const clearSelection = () => {
     onClear();
     closeSheet();
@@ -23,7 +24,7 @@ const FilterRow = ({ title, allLabel, selectedNames, onClear, children }) => {
       <ListRow
         title={title}
         value={describeSelection(selectedNames, allLabel)}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setOpenFilterTitle(title)}
       />
       {isOpen && (
         <Sheet

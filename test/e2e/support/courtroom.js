@@ -2,7 +2,15 @@ import { expect } from '@playwright/test';
 import { createStorageEntries } from '../../../dev/sampleHistory';
 import { createRoundRecord } from '../../../src/domain/records';
 import { createRound } from '../../../src/domain/round';
-import { bank, configureRound, getButton, getHeading, seedStorage, tapButton } from './app';
+import {
+  bank,
+  configureRound,
+  getButton,
+  getHeading,
+  seedStorage,
+  tapButton,
+  waitUntilLoaded,
+} from './app';
 
 export const getRuling = (page) => page.getByRole('dialog', { name: 'Ruling' });
 
@@ -26,7 +34,7 @@ export const seedRoundOf = async (page, mode, scenarios) => {
     'rounds.v1': JSON.stringify(createRoundRecord(round)),
   });
   await page.goto('/');
-  await expect(getButton(page, 'Resume')).toBeVisible();
+  await waitUntilLoaded(page);
 };
 
 export const openRoundOf = async (page, mode, scenarios) => {
