@@ -1,53 +1,9 @@
-import { sortBy } from '../utils/collections';
+import { groupBy, sortBy } from '../utils/collections';
 import { getScenarioRows } from './bank';
+import { matchesTerms, normalizeText, parseQuery } from './searchQuery';
 
-const STOP_WORDS = new Set(
-  'a an the of and or to in on for rule rules tre tex texas r evid fam code section'.split(' '),
-);
-const SYNONYM_GROUPS = [
-  ['therapist', 'therapy', 'counselor'],
-  ['cps', 'dfps', 'caseworker'],
-  ['police', 'officer', 'deputy'],
-  ['photo', 'photograph', 'picture'],
-  ['doctor', 'physician', 'pediatrician'],
-  ['attorney', 'lawyer'],
-];
-// Each phrase is searched as one term with these alternatives.
-const PHRASE_TERMS = [
-  [/ text +mes\w*/, [' text ', ' texts ', ' texted ', ' texting ']],
-  [/ social +med\w*/, [' social media', ' facebook', ' instagram', ' tiktok', ' snapchat']],
-];
-
-const CITE_PATTERN = /\d{3,}[a-z]?(?:\.\d+| \d{1,2}\b)?(?: ?\(\w{1,3}\b\)?)*/g;
-
-/** Lower-cases `text`, and pads each word with spaces. A cite is one word: "803(6)" is "803_6_". */
-const normalizeText = (text) =>
-  ` ${text} `
-    .toLowerCase()
-    .replace(CITE_PATTERN, (cite) => ` ${cite.match(/\d+|[a-z]+/g).join('_')}_ `)
-    .replace(/[^\wà-ÿ ]/g, ' ');
-
-/** Returns the query's terms. A term is a list of substrings, any one of which matches. */
-const parseQuery = (query) => {
-  const text = normalizeText(query);
-  const phrases = PHRASE_TERMS.filter(([pattern]) => pattern.test(text));
-  const words = phrases
-    .reduce((rest, [pattern]) => rest.replace(pattern, ''), text)
-    .split(' ')
-    .filter(Boolean);
-  const keywords = words.filter((word) => !STOP_WORDS.has(word));
-  // A lone stop word can be the start of a longer word that is still being typed.
-  const wordTerms = (keywords.length + phrases.length > 0 ? keywords : words).map((word) => {
-    const stem = word.replace(/^([a-z]{3,}?)(ies|es|s)$/, '$1');
-    return (
-      SYNONYM_GROUPS.find((group) => group.includes(word.replace(/(...)s$/, '$1'))) ?? [stem]
-    ).map((prefix) => ` ${prefix}`);
-  });
-  return [...phrases.map(([, alternatives]) => alternatives), ...wordTerms];
-};
-
-const matchesTerms = (text, terms) =>
-  terms.every((term) => term.some((substring) => text.includes(substring)));
+const MIN_CONCEPT_SCORE = 3;
+const TITLE_MATCH_SCORE = 100;
 
 const createEntries = (records, getTexts) =>
   records.map((record) => ({
@@ -60,11 +16,25 @@ const createEntries = (records, getTexts) =>
 
 const findRecords = (entries, terms) =>
   sortBy(
-    entries
-      .filter(({ fullText }) => matchesTerms(fullText, terms))
-      .map(({ record, titleText }) => ({ record, isTitleMatch: matchesTerms(titleText, terms) })),
-    ({ isTitleMatch }) => !isTitleMatch,
+    entries.filter(({ fullText }) => matchesTerms(fullText, terms)),
+    ({ titleText }) => !matchesTerms(titleText, terms),
   ).map(({ record }) => record);
+
+/** Ranks the concepts by their own text, and by how many of the matching `scenarios` they decide. */
+const findConcepts = (entries, terms, scenarios) => {
+  const scenariosByConcept = groupBy(scenarios, ({ conceptIds }) => conceptIds[0]);
+  const scoredEntries = entries.map(({ record, titleText, fullText }) => ({
+    record,
+    score:
+      (scenariosByConcept.get(record.id)?.length ?? 0) +
+      matchesTerms(fullText, terms) * MIN_CONCEPT_SCORE +
+      matchesTerms(titleText, terms) * TITLE_MATCH_SCORE,
+  }));
+  return sortBy(
+    scoredEntries.filter(({ score }) => score >= MIN_CONCEPT_SCORE),
+    ({ score }) => -score,
+  ).map(({ record }) => record);
+};
 
 /** Filters the picker by name or rule, or else by a single alias. */
 export const filterGrounds = (grounds, query) => {
@@ -81,6 +51,9 @@ export const filterGrounds = (grounds, query) => {
   return [];
 };
 
+// Longer aliases describe a situation for Free recall, and would match unrelated searches.
+const isKeyword = (alias) => alias.split(' ').length <= 2;
+
 const getConceptTexts = ({ summary, predicateElements }) => [summary, ...predicateElements];
 
 /**
@@ -90,7 +63,7 @@ const getConceptTexts = ({ summary, predicateElements }) => [summary, ...predica
 export const createBenchSearch = (bank) => {
   const entries = { grounds: [], concepts: [], recordTopics: [], scenarios: [] };
   const batches = [
-    ['grounds', bank.grounds, ({ summary, aliases }) => [summary, ...aliases]],
+    ['grounds', bank.grounds, ({ summary, aliases }) => [summary, ...aliases.filter(isKeyword)]],
     ['concepts', bank.concepts, getConceptTexts],
     ['recordTopics', bank.recordTopics, getConceptTexts],
     ...[...bank.scenariosByGround.values()].map((scenarios) => [
@@ -115,9 +88,15 @@ export const createBenchSearch = (bank) => {
     const terms = parseQuery(query);
     if (terms.length === 0) return null;
     while (indexNextBatch());
-    return Object.fromEntries(
-      Object.entries(entries).map(([kind, list]) => [kind, findRecords(list, terms)]),
-    );
+    const scenarios = entries.scenarios
+      .filter(({ fullText }) => matchesTerms(fullText, terms))
+      .map(({ record }) => record);
+    return {
+      grounds: findRecords(entries.grounds, terms),
+      recordTopics: findRecords(entries.recordTopics, terms),
+      concepts: findConcepts(entries.concepts, terms, scenarios),
+      scenarios,
+    };
   };
 
   return { indexNextBatch, searchBank };
