@@ -12,7 +12,7 @@ const MS_PER_DAY = 86400000;
 const MS_PER_ANSWER = 20000;
 const SAMPLE_MODES = ['practice', 'trial'];
 
-export const getCorrectCall = ({ correctGround }) =>
+const getCorrectCall = ({ correctGround }) =>
   correctGround ? { answer: 'object', groundGiven: correctGround } : { answer: 'withhold' };
 
 /** Returns a closed round. `calls[index]` answers `scenarios[index]`; fewer calls abandon it. */

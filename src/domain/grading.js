@@ -2,7 +2,7 @@ import { WITHDRAW_RESPONSE_ID } from '../constants/modes';
 import { isObjectionable, isUnobjectionable } from './bank';
 
 /** A call is `{ answer, groundGiven, freeText, responseId }`; only `answer` is required. */
-export const gradeCall = (scenario, { answer, groundGiven, responseId }) => {
+const gradeCall = (scenario, { answer, groundGiven, responseId }) => {
   if (answer === 'object') {
     return (
       isObjectionable(scenario) &&

@@ -2,7 +2,7 @@ import { groupBy, sortBy } from '../utils/collections';
 import { getGradedScenario } from './bank';
 import { getOutcome } from './grading';
 
-export const TREND_DAY_COUNT = 30;
+const TREND_DAY_COUNT = 30;
 const RECENT_ATTEMPT_COUNT = 10;
 
 export const getCorrectRatio = (attempts) =>

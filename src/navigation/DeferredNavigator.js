@@ -17,6 +17,7 @@ const DeferredNavigator = ({ Navigator }) => {
     return <Navigator requestedRouteName={requestedRouteName} />;
   return (
     <InterimTrain
+      isWaiting={requestedRouteName !== null}
       onNavigate={setRequestedRouteName}
       onTouchStart={() => setRecentTouchCount(recentTouchCount + 1)}
     />

@@ -1,11 +1,12 @@
 import { View } from 'react-native';
+import LoadingIndicator from '../components/common/LoadingIndicator';
 import { NavigationContext, TabBarContext } from '../hooks/useScreenContext';
 import TrainScreen from '../screens/TrainScreen';
 import { commonStyles } from '../styles/commonStyles';
 import TabBar from './TabBar';
 
 /** A working Train tab while the navigator loads. `onNavigate` receives a requested route's name. */
-const InterimTrain = ({ onNavigate, onTouchStart }) => {
+const InterimTrain = ({ isWaiting, onNavigate, onTouchStart }) => {
   const observeTouch = () => {
     onTouchStart();
     return false;
@@ -14,7 +15,7 @@ const InterimTrain = ({ onNavigate, onTouchStart }) => {
     <NavigationContext value={{ navigate: onNavigate }}>
       <TabBarContext value>
         <View style={commonStyles.fill} onStartShouldSetResponderCapture={observeTouch}>
-          <TrainScreen />
+          {isWaiting ? <LoadingIndicator /> : <TrainScreen />}
           <TabBar activeName="Train" onSelect={onNavigate} />
         </View>
       </TabBarContext>

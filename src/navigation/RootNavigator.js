@@ -8,6 +8,9 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
+import FocusRegion from '../components/common/FocusRegion';
+import InertView from '../components/common/InertView';
+import { useActions } from '../hooks/useAppStore';
 import { FocusContext, NavigationContext, TabBarContext } from '../hooks/useScreenContext';
 import { useColors } from '../hooks/useTheme';
 import AboutScreen from '../screens/AboutScreen';
@@ -23,6 +26,7 @@ import ProgressScreen from '../screens/ProgressScreen';
 import RoundSummaryScreen from '../screens/RoundSummaryScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import TrainScreen from '../screens/TrainScreen';
+import { commonStyles } from '../styles/commonStyles';
 import TabBar from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -36,11 +40,21 @@ const LINKING = {
   getStateFromPath: () => undefined,
 };
 
-const ScreenProvider = ({ navigation, children }) => (
-  <NavigationContext value={navigation}>
-    <FocusContext value={useIsFocused()}>{children}</FocusContext>
-  </NavigationContext>
-);
+// In a browser, a screen that is not focused stays in the document, so it is made inert.
+const ScreenProvider = ({ navigation, children }) => {
+  const isFocused = useIsFocused();
+  return (
+    <NavigationContext value={navigation}>
+      <FocusContext value={isFocused}>
+        <InertView isInert={!isFocused} style={commonStyles.fill}>
+          <FocusRegion focusKey={isFocused} style={commonStyles.fill}>
+            {children}
+          </FocusRegion>
+        </InertView>
+      </FocusContext>
+    </NavigationContext>
+  );
+};
 
 const NAVIGATOR_PROPS = {
   screenOptions: { headerShown: false },
@@ -66,6 +80,7 @@ const Tabs = () => (
 /** `requestedRouteName` is a route that the user asked for before this navigator had loaded. */
 const RootNavigator = ({ requestedRouteName }) => {
   const { background } = useColors();
+  const { dismissDialog } = useActions();
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
 
@@ -79,6 +94,7 @@ const RootNavigator = ({ requestedRouteName }) => {
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
       linking={LINKING}
       documentTitle={{ enabled: false }}
+      onStateChange={dismissDialog}
       onReady={() => setIsReady(true)}
     >
       <Stack.Navigator {...NAVIGATOR_PROPS}>

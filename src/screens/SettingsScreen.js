@@ -10,12 +10,14 @@ import VoiceSection from '../components/settings/VoiceSection';
 import { TRIAL_WINDOW_MS } from '../constants/modes';
 import { REVEAL_MS_RANGE } from '../constants/settings';
 import { useActions, useAppStore } from '../hooks/useAppStore';
+import { useIsFocused } from '../hooks/useScreenContext';
 import { formatSeconds } from '../utils/format';
 
 const SettingsScreen = ({ navigation }) => {
   const revealMs = useAppStore((state) => state.settings.revealMs);
   const { updateSettings, exportProgress, importProgress, resetProgress } = useActions();
   const [isResetOpen, setIsResetOpen] = useState(false);
+  if (!useIsFocused() && isResetOpen) setIsResetOpen(false);
   const confirmReset = () => {
     setIsResetOpen(false);
     resetProgress();

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import AppText from '../components/common/AppText';
 import Button from '../components/common/Button';
 import Screen from '../components/common/Screen';
@@ -19,6 +19,11 @@ const StartButton = ({ setup }) => {
   const bank = useBank();
   const { startSetupRound } = useActions();
   const launchRound = useRoundLauncher();
+  const [wasPressed, setWasPressed] = useState(false);
+  const startRound = () => {
+    setWasPressed(true);
+    launchRound(startSetupRound());
+  };
   const isPoolEmpty = useMemo(
     () => bank !== null && getPool(bank, setup).length === 0,
     [bank, setup],
@@ -31,10 +36,10 @@ const StartButton = ({ setup }) => {
         </AppText>
       )}
       <Button
-        title="Start"
+        title={wasPressed && !bank ? 'Loading…' : 'Start'}
         icon="play"
         isDisabled={isPoolEmpty}
-        onPress={() => launchRound(startSetupRound())}
+        onPress={startRound}
       />
     </>
   );

@@ -13,13 +13,15 @@ export const createFeedbackSlice = ({ set, get }) => ({
    */
   showDialog: (options) =>
     new Promise((resolve) => {
-      get().dialog?.closeDialog(false);
+      get().dismissDialog();
       const closeDialog = (isConfirmed) => {
         set({ dialog: null });
         resolve(isConfirmed);
       };
       set({ dialog: { ...options, closeDialog } });
     }),
+
+  dismissDialog: () => get().dialog?.closeDialog(false),
 
   /** Briefly absorbs taps near `point`, or on the whole screen if `point` is null. */
   raiseTapShield: (point) => set({ tapShield: { point } }),

@@ -6,7 +6,10 @@ export const MIN_TOUCH_SIZE = 44;
 
 export const commonStyles = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
+  // For a container that takes focus but is not a control.
+  noOutline: { outlineWidth: 0, outlineStyle: 'solid' },
   column: { width: '100%', maxWidth: 720, alignSelf: 'center' },
   stack: { gap: 12 },
   tightStack: { gap: 8 },

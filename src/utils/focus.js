@@ -24,3 +24,8 @@ export const hasFinePointer = () => IS_WEB && window.matchMedia('(pointer: fine)
 
 /** Lets a keyboard scroll a region that holds no control. */
 export const SCROLL_REGION_PROPS = IS_WEB ? { tabIndex: 0 } : {};
+
+/** Browser only. True when nothing usable has keyboard focus. */
+export const isFocusLost = () =>
+  document.activeElement === document.body ||
+  document.activeElement.closest('[inert], [disabled]') !== null;

@@ -82,6 +82,29 @@ test('acceptance 10: deleting a round by swipe returns its ground to new', async
   await expect(getButton(page, 'Hearsay New – 0 attempts')).toBeVisible();
 });
 
+test('a touch swipe offers deletion each time, and Back closes its dialog', async ({ page }) => {
+  await openWithHearsayRound(page);
+  await openTab(page, 'History');
+  const session = await page.context().newCDPSession(page);
+  const swipeRow = async () => {
+    await getButton(page, /^Practice/).click({ trial: true });
+    const y = (await getButton(page, /^Practice/).boundingBox()).y + 20;
+    for (let x = 300; x >= 100; x -= 20) {
+      await session.send('Input.dispatchTouchEvent', {
+        type: x === 300 ? 'touchStart' : 'touchMove',
+        touchPoints: [{ x, y }],
+      });
+    }
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await expect(page.getByRole('alertdialog')).toContainText('Delete this round?');
+  };
+  await swipeRow();
+  await tapButton(page, 'Cancel');
+  await swipeRow();
+  await page.goBack();
+  await expect(page.getByRole('alertdialog')).toBeHidden();
+});
+
 test('the delete button asks first, and a kept round opens its summary', async ({ page }) => {
   await openWithHearsayRound(page);
   await openTab(page, 'History');

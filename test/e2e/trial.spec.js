@@ -7,9 +7,11 @@ import {
   tapButton,
 } from './support/app';
 import {
+  answerItem,
   findScenario,
   getRuling,
   getTranscript,
+  openRoundOf,
   revealItem,
   seedRoundOf,
 } from './support/courtroom';
@@ -74,6 +76,19 @@ test('a hidden page pauses the clock, and stays paused on return', async ({ page
   await expect(getHeading(page, 'Paused')).toBeVisible();
   await tapButton(page, 'Resume');
   await expectSecondsLeft(page, 6);
+});
+
+test("a screen restored by the browser's Forward pauses the round", async ({ page }) => {
+  await openRoundOf(page, 'trial', [HEARSAY_ITEM, findScenario({ correctGround: null })]);
+  await answerItem(page, null);
+  await tapButton(page, /^Tex\./);
+  await expect(getRuling(page)).toBeHidden();
+  await page.goBack();
+  await tapButton(page, 'Next');
+  await page.goForward();
+  await expect(getTranscript(page)).toBeHidden();
+  await page.goBack();
+  await expect(getHeading(page, 'Paused')).toBeVisible();
 });
 
 test('reduced motion keeps the eight seconds and the ring', async ({ page }) => {

@@ -37,7 +37,7 @@ export const startRound = (app, setup) => {
   return app.state.startSetupRound();
 };
 
-export const getCurrentScenario = ({ state }) =>
+const getCurrentScenario = ({ state }) =>
   getItemScenario(state.bank, state.playerRound, state.player.itemIndex);
 
 export const revealItem = (app) => {

@@ -28,6 +28,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingVertical: 6,
     borderRadius: 10,
     borderWidth: 2,
+    outlineOffset: 2,
   },
   primary: { backgroundColor: colors.primary, borderColor: colors.primary },
   secondary: { borderColor: colors.primary },

@@ -1,9 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useActions, useAppStore } from '../../hooks/useAppStore';
 import { commonStyles } from '../../styles/commonStyles';
 import { scaleWithText } from '../../styles/typography';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
+import FocusRegion from '../common/FocusRegion';
 import TrialRing from './TrialRing';
 
 const CallButton = (props) => <Button style={styles.button} {...props} />;
@@ -53,13 +54,13 @@ const DrillButtons = ({ rules: { input, timing }, player: { phase, itemIndex } }
 };
 
 const CallButtons = ({ rules, player }) => (
-  <View style={[commonStyles.row, commonStyles.wrapRow]}>
+  <FocusRegion focusKey={player.phase} style={[commonStyles.row, commonStyles.wrapRow]}>
     {rules.timing === 'live' ? (
       <HearingButtons phase={player.phase} />
     ) : (
       <DrillButtons rules={rules} player={player} />
     )}
-  </View>
+  </FocusRegion>
 );
 
 const styles = StyleSheet.create({

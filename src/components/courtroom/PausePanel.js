@@ -7,6 +7,7 @@ import { hasFinePointer } from '../../utils/focus';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
+import FocusRegion from '../common/FocusRegion';
 import IconButton from '../common/IconButton';
 import RulingSheet from '../ruling/RulingSheet';
 
@@ -16,7 +17,7 @@ const PausePanel = ({ round, reviewPosition, onReview, onLeave }) => {
   const ruledIndexes = listRuledIndexes(round);
   useAnnouncement('Paused');
   return (
-    <>
+    <FocusRegion style={commonStyles.grow}>
       <EmptyState icon="pause" title="Paused" hint="The clock is stopped and the record is hidden.">
         <Button title="Resume" icon="play" onPress={resumeRound} />
         {!round.isListenOnly && (
@@ -56,7 +57,7 @@ const PausePanel = ({ round, reviewPosition, onReview, onLeave }) => {
           }
         />
       )}
-    </>
+    </FocusRegion>
   );
 };
 

@@ -4,6 +4,7 @@ import { getVisibleLines } from '../../domain/transcript';
 import { useActions, useBank } from '../../hooks/useAppStore';
 import { useNarration } from '../../hooks/useNarration';
 import { useRoundShortcuts } from '../../hooks/useRoundShortcuts';
+import { useIsFocused } from '../../hooks/useScreenContext';
 import Screen from '../common/Screen';
 import CallButtons from './CallButtons';
 import CurrentRuling from './CurrentRuling';
@@ -16,6 +17,7 @@ const RoundPlayer = ({ round, player, onLeave }) => {
   const bank = useBank();
   const { device, pauseRound } = useActions();
   const [reviewPosition, setReviewPosition] = useState(null);
+  const isFocused = useIsFocused();
   const { phase, itemIndex, isPaused } = player;
   const rules = getRules(round);
   const lines = getVisibleLines(bank, round, player);
@@ -28,6 +30,10 @@ const RoundPlayer = ({ round, player, onLeave }) => {
   useEffect(() => {
     if (phase === 'ruling') device.playHaptic();
   }, [device, phase]);
+  // A browser's Forward button can cover the Courtroom at any moment.
+  useEffect(() => {
+    if (!isFocused && phase !== 'ruling') pauseRound();
+  }, [isFocused, phase, pauseRound]);
 
   const earlierRulingCount = listRuledIndexes(round).filter(
     (index) => phase !== 'ruling' || index !== itemIndex,

@@ -5,7 +5,9 @@ import Card from '../common/Card';
 import Touchable from '../common/Touchable';
 import RevealedLine from './RevealedLine';
 
-const MAX_PINNED_HEIGHT_RATIO = 0.3;
+// The window height that the header, the buttons and a few lines need.
+const RESERVED_HEIGHT = 400;
+const MAX_PINNED_HEIGHT = 260;
 
 /**
  * The revealed lines, scrolled to the start of the newest. `briefing` is pinned above them, unless
@@ -15,7 +17,8 @@ const Transcript = ({ briefing, lines, isLastLineCurrent, isTapRepeatable, onPre
   const scrollRef = useRef(null);
   const lastLineTopRef = useRef(0);
   const [briefingHeight, setBriefingHeight] = useState(0);
-  const isPinned = briefingHeight <= useWindowDimensions().height * MAX_PINNED_HEIGHT_RATIO;
+  const isPinned =
+    briefingHeight <= Math.min(MAX_PINNED_HEIGHT, useWindowDimensions().height - RESERVED_HEIGHT);
 
   const scrollToLastLine = () =>
     scrollRef.current?.scrollTo({ y: lastLineTopRef.current, animated: false });

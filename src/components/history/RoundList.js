@@ -56,7 +56,8 @@ const RoundList = ({ rounds }) => {
 
 const useStyles = createStylesHook((colors) => ({
   content: { paddingHorizontal: SCREEN_PADDING, paddingVertical: 12 },
-  row: { marginBottom: 8 },
+  // touchAction keeps a browser from taking a sideways swipe as its own Back gesture.
+  row: { marginBottom: 8, ...Platform.select({ web: { touchAction: 'pan-y' } }) },
   deleteBackground: {
     flex: 1,
     alignItems: 'flex-end',

@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { commonStyles } from '../../styles/commonStyles';
 import { getFocusedRef, moveFocus } from '../../utils/focus';
+import InertView from '../common/InertView';
 import { OverlayContext } from '../common/Overlay';
-import InertView from './InertView';
 import OverlayLayer from './OverlayLayer';
 
 /** Stacks the open sheets and dialogs over `children`, and returns focus when the last one closes. */

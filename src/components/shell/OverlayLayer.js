@@ -13,7 +13,7 @@ import { useKeyboardShortcuts } from '../../hooks/useKeyboardShortcuts';
 import { createStylesHook } from '../../hooks/useTheme';
 import { commonStyles } from '../../styles/commonStyles';
 import { moveFocus } from '../../utils/focus';
-import InertView from './InertView';
+import InertView from '../common/InertView';
 
 const ENTRANCE_MS = 160;
 const TOP_MARGIN = 56;
@@ -67,7 +67,8 @@ const OverlayLayer = ({ label, role, alignment, onDismiss, isTopmost, children }
           onAccessibilityEscape={onDismiss}
           style={[
             commonStyles.column,
-            styles.panel,
+            commonStyles.shrink,
+            commonStyles.noOutline,
             styles[alignment],
             { transform: [{ translateY }] },
           ]}
@@ -82,7 +83,6 @@ const OverlayLayer = ({ label, role, alignment, onDismiss, isTopmost, children }
 const useStyles = createStylesHook((colors) => ({
   scrim: { backgroundColor: colors.scrim },
   frame: { flex: 1, pointerEvents: 'box-none' },
-  panel: { flexShrink: 1, outlineWidth: 0, outlineStyle: 'solid' },
   bottom: { marginTop: 'auto' },
   fill: { flexGrow: 1 },
   center: {

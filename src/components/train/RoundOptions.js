@@ -10,6 +10,7 @@ import ChipRadioGroup from '../common/ChipRadioGroup';
 import GroundChips from '../common/GroundChips';
 import ListCard from '../common/ListCard';
 import ListRow from '../common/ListRow';
+import LoadingIndicator from '../common/LoadingIndicator';
 import SwitchRow from '../common/SwitchRow';
 import VoiceSwitch from '../settings/VoiceSwitch';
 import FilterRow from './FilterRow';
@@ -54,6 +55,7 @@ const RoundOptions = ({ setup: { mode, topics, groundIds, roundLength, isListenO
         selectedNames={groundIds.map((id) => bank.groundsById.get(id).shortName)}
         onClear={() => updateSetup({ groundIds: [] })}
       >
+        {!bank && <LoadingIndicator />}
         <GroundChips
           grounds={bank?.grounds ?? []}
           selectedIds={groundIds}
