@@ -12,6 +12,10 @@ const gradeCall = (scenario, { answer, groundGiven, responseId }) => {
   return isUnobjectionable(scenario) && (!responseId || scenario.conceptIds.includes(responseId));
 };
 
+/** True when `attempt` was sustained on an acceptable ground other than the best one. */
+export const hasSecondaryGround = (attempt, scenario) =>
+  attempt.correct && attempt.groundGiven !== scenario.correctGround;
+
 /** In Respond, withdrawing concedes the objection, and a response claims that none applies. */
 export const createResponseCall = (scenario, responseId) =>
   responseId === WITHDRAW_RESPONSE_ID

@@ -2,7 +2,7 @@ import { NO_OBJECTION_LABEL, WITHDRAW_LABEL } from '../constants/labels';
 import { WITHDRAW_RESPONSE_ID } from '../constants/modes';
 import { quoteText } from '../utils/format';
 import { getGradedScenario, getGroundName, isUnobjectionable } from './bank';
-import { getOutcome } from './grading';
+import { getOutcome, hasSecondaryGround } from './grading';
 import { isUntimelyLine } from './hearing';
 
 const OBJECTOR_VERDICTS = {
@@ -31,11 +31,8 @@ const getProponentVerdict = (attempt, scenario) => {
 };
 
 const getObjectorVerdict = (bank, attempt, scenario) => {
-  const outcome = getOutcome(attempt, scenario);
-  const verdict = OBJECTOR_VERDICTS[outcome];
-  const isSecondaryGround =
-    outcome === 'caught' && scenario && attempt.groundGiven !== scenario.correctGround;
-  return isSecondaryGround
+  const verdict = OBJECTOR_VERDICTS[getOutcome(attempt, scenario)];
+  return scenario && hasSecondaryGround(attempt, scenario)
     ? { ...verdict, detail: `${getGroundName(bank, attempt.groundGiven)} also works` }
     : verdict;
 };

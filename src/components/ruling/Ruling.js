@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { getScenarioRows, splitCites } from '../../domain/bank';
+import { getScenarioRows, isUnobjectionable, splitCites } from '../../domain/bank';
+import { hasSecondaryGround } from '../../domain/grading';
 import { highlightKeyPhrase } from '../../domain/highlighting';
 import { describeCorrectCall, getUngradedVerdict, getVerdict } from '../../domain/verdict';
 import { useBank } from '../../hooks/useAppStore';
@@ -18,11 +19,9 @@ const getTimeText = ({ answer, responseMs }) => {
   return responseMs !== null && formatSeconds(responseMs);
 };
 
-const getCallLabel = ({ correctGround }, attempt, side) => {
-  if (side === 'proponent' || correctGround === null) return 'Correct call';
-  return attempt?.correct && attempt.groundGiven !== correctGround
-    ? 'Best ground'
-    : 'Correct ground';
+const getCallLabel = (scenario, attempt, side) => {
+  if (side === 'proponent' || isUnobjectionable(scenario)) return 'Correct call';
+  return attempt && hasSecondaryGround(attempt, scenario) ? 'Best ground' : 'Correct ground';
 };
 
 /** One ruling. `attempt` is undefined in Listen only, and `scenario` if the item is retired. */

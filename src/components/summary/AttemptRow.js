@@ -1,4 +1,5 @@
 import { getGradedScenario, getGroundName } from '../../domain/bank';
+import { hasSecondaryGround } from '../../domain/grading';
 import { describeCall, describeCorrectCall, getAttemptSide } from '../../domain/verdict';
 import { useBank } from '../../hooks/useAppStore';
 import { joinDetails } from '../../utils/format';
@@ -11,9 +12,10 @@ const describeItem = (bank, attempt) => {
     const note = bank.scenariosById.has(attempt.scenarioId) ? 'Revised item' : 'Retired item';
     return { name: getGroundName(bank, attempt.targetGround), note };
   }
+  const callLabel = hasSecondaryGround(attempt, scenario) ? 'Best' : 'Correct';
   return {
     name: bank.conceptsById.get(scenario.conceptIds[0]).name,
-    note: `Correct: ${describeCorrectCall(bank, scenario, getAttemptSide(attempt))}`,
+    note: `${callLabel}: ${describeCorrectCall(bank, scenario, getAttemptSide(attempt))}`,
   };
 };
 
