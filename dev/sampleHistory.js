@@ -10,6 +10,8 @@ import { createSeededRandom } from './seededRandom';
 
 const MS_PER_DAY = 86400000;
 const MS_PER_ANSWER = 20000;
+// Fixed, so that a sample has the same dates on every machine.
+const SAMPLE_TIME_ZONE = 'America/Chicago';
 const SAMPLE_MODES = ['practice', 'trial'];
 
 const getCorrectCall = ({ correctGround }) =>
@@ -20,7 +22,7 @@ export const createPlayedRound = ({
   scenarios,
   calls = scenarios.map(getCorrectCall),
   startedAtMs,
-  localDay = getLocalDay(startedAtMs, 'system'),
+  localDay = getLocalDay(startedAtMs, SAMPLE_TIME_ZONE),
   ...fields
 }) => {
   let round = createRound({
@@ -66,7 +68,7 @@ export const createSampleRounds = ({
   ) {
     const progress = answerCount / attemptCount;
     const startedAtMs = Math.round(nowMs - MS_PER_DAY * (1 + (1 - progress) * (dayCount - 1)));
-    const localDay = getLocalDay(startedAtMs, 'system');
+    const localDay = getLocalDay(startedAtMs, SAMPLE_TIME_ZONE);
     const isDocket = localDay !== rounds.at(-1)?.attempts[0].localDay;
     const mode = isDocket ? 'docket' : pickMember(SAMPLE_MODES);
     const scenarios = Array.from({ length: isDocket ? DOCKET_SIZE : roundLength }, () =>
