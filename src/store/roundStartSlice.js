@@ -55,7 +55,7 @@ export const createRoundStartSlice = ({ set, get, clock, random }) => {
         mode === 'pairs'
           ? formatCount(itemIds.length / 2, 'pair')
           : formatCount(itemIds.length, 'item');
-      showToast(`Round shortened to ${sizeText}: no more match.`);
+      showToast(`Round shortened to ${sizeText}. No others match.`);
     }
     return hasStarted;
   };

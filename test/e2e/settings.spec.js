@@ -10,6 +10,7 @@ import {
   openTab,
   readStorage,
   readStoredHistory,
+  removeVoices,
   startRound,
   tapButton,
 } from './support/app';
@@ -20,8 +21,6 @@ const openWithAttempts = (page, attemptCount) =>
   openApp(page, {
     rounds: createSampleRounds({ bank, attemptCount, dayCount: 365, nowMs: Date.now() }),
   });
-
-const removeVoices = (page) => page.addInitScript(() => (speechSynthesis.getVoices = () => []));
 
 const readAttemptsText = (path) => JSON.stringify(JSON.parse(readFileSync(path, 'utf8')).attempts);
 

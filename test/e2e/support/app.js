@@ -74,3 +74,6 @@ export const setPageVisibility = (page, visibilityState) =>
     Object.defineProperty(document, 'visibilityState', { value, configurable: true });
     document.dispatchEvent(new Event('visibilitychange'));
   }, visibilityState);
+
+export const removeVoices = (page) =>
+  page.addInitScript(() => (speechSynthesis.getVoices = () => []));

@@ -4,6 +4,7 @@ import {
   configureRound,
   openApp,
   openTab,
+  removeVoices,
   startRound,
   tapButton,
   waitUntilLoaded,
@@ -150,6 +151,28 @@ const tourBenchCard = async (page, inspectScreen) => {
   await inspectScreen('bench-entry');
 };
 
+const tourFailures = async (page, inspectScreen) => {
+  await removeVoices(page);
+  await openApp(page, { settings: { voiceOn: true } });
+  await page.getByRole('switch', { name: 'Listen only' }).click();
+  await startRound(page);
+  await page.getByText('the record is shown as text').waitFor();
+  await inspectScreen('listen-only');
+  await endRound(page);
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('Injected write failure');
+    };
+  });
+  await page.getByRole('switch', { name: 'Read aloud' }).click();
+  await page.getByText('not saved').waitFor();
+  await inspectScreen('unsaved');
+  await page.route(/bankService/, (route) => route.abort());
+  await page.reload();
+  await page.getByText('The scenarios could not be loaded').waitFor();
+  await inspectScreen('load-error');
+};
+
 /** Together these visit every screen and sheet, and await `inspectScreen(name)` on each. */
 export const TOURS = {
   'first launch': tourFirstLaunch,
@@ -158,4 +181,5 @@ export const TOURS = {
   modes: tourModes,
   hearing: tourHearing,
   'bench card': tourBenchCard,
+  failures: tourFailures,
 };
