@@ -2,6 +2,7 @@ import { createSampleRounds } from '../../../dev/sampleHistory';
 import {
   bank,
   configureRound,
+  getButton,
   openApp,
   openTab,
   removeVoices,
@@ -20,6 +21,7 @@ import {
   readOpenScenarios,
   revealItem,
 } from './courtroom';
+import { chooseImportFile } from './files';
 
 const openWithHistory = (page, settings) =>
   openApp(page, {
@@ -173,6 +175,37 @@ const tourFailures = async (page, inspectScreen) => {
   await inspectScreen('load-error');
 };
 
+const tourSettings = async (page, inspectScreen) => {
+  await page.addInitScript(() => {
+    speechSynthesis.getVoices = () =>
+      ['Ava', 'Daniel'].map((name) => ({
+        name,
+        voiceURI: name,
+        lang: 'en-US',
+        localService: true,
+      }));
+    // A read that never ends keeps the transfer dialog open.
+    File.prototype.text = () => new Promise(() => {});
+  });
+  await openApp(page);
+  await openTab(page, 'Settings');
+  await getButton(page, /^The Court/).waitFor();
+  await inspectScreen('voice-settings');
+  await tapButton(page, /^The Court/);
+  await inspectScreen('voice-picker');
+  await tapButton(page, 'Close');
+  await chooseImportFile(page, 'test/fixtures/format-1/backup.json');
+  await page.getByRole('alertdialog', { name: 'Checking the backup' }).waitFor();
+  await inspectScreen('transfer');
+};
+
+const tourSecondTab = async (page, inspectScreen) => {
+  await openApp(await page.context().newPage());
+  await page.goto('/');
+  await page.getByText('Open in another tab').waitFor();
+  await inspectScreen('other-tab');
+};
+
 /** Together these visit every screen and sheet, and await `inspectScreen(name)` on each. */
 export const TOURS = {
   'first launch': tourFirstLaunch,
@@ -182,4 +215,6 @@ export const TOURS = {
   hearing: tourHearing,
   'bench card': tourBenchCard,
   failures: tourFailures,
+  settings: tourSettings,
+  'second tab': tourSecondTab,
 };
