@@ -2,7 +2,7 @@ import { DateTime } from 'luxon';
 
 // A "day" is a local calendar date, held as an integer count of days since 1970-01-01.
 const MS_PER_DAY = 86400000;
-const MS_PER_MINUTE = 60000;
+export const MS_PER_MINUTE = 60000;
 
 const createDateTime = (timeMs, zone) => DateTime.fromMillis(timeMs, { zone, locale: 'en-US' });
 

@@ -54,7 +54,8 @@ export const selectDocketItemIds = ({ bank, attempts, groundStats, today, random
   const missedConceptIds = findMissedConceptIds(bank, attempts);
   const isPreferred = (scenario) =>
     !rotation.isSeen(scenario) && missedConceptIds.has(scenario.conceptIds[0]);
-  const pickOne = (pool, selected) => rotation.pickScenarios(pool, 1, { selected, isPreferred });
+  const pickScenario = (pool, selected) =>
+    rotation.pickScenarios(pool, 1, { selected, isPreferred });
   const pools = rankGrounds({ bank, groundStats, today, random }).map(
     ({ id }) => bank.scenariosByGround.get(id) ?? [],
   );
@@ -62,7 +63,7 @@ export const selectDocketItemIds = ({ bank, attempts, groundStats, today, random
   const picks = [];
   const size = Math.min(DOCKET_SIZE, bank.scenarios.length);
   for (let index = 0; picks.length < size; index += 1) {
-    picks.push(...pickOne(pools[index % pools.length], picks));
+    picks.push(...pickScenario(pools[index % pools.length], picks));
   }
 
   // Swaps one pick, within its own ground if possible. The only trap is never swapped out.
@@ -77,10 +78,12 @@ export const selectDocketItemIds = ({ bank, attempts, groundStats, today, random
           ({ targetGround }) => targetGround === pick.targetGround,
         );
         const others = picks.filter((other) => other !== pick);
-        return [...pickOne(groundPool, others), ...pickOne(kindPool, others)].map((substitute) => ({
-          pick,
-          substitute,
-        }));
+        return [...pickScenario(groundPool, others), ...pickScenario(kindPool, others)].map(
+          (substitute) => ({
+            pick,
+            substitute,
+          }),
+        );
       });
     const [swap] = sortBy(
       swaps,

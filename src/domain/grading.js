@@ -1,14 +1,16 @@
 import { WITHDRAW_RESPONSE_ID } from '../constants/modes';
 import { isObjectionable, isUnobjectionable } from './bank';
 
+// Stored segments refer to these by index: append only.
+export const ANSWERS = ['object', 'withhold', 'timeout'];
+
+export const isSustainedGround = (scenario, groundId) =>
+  isObjectionable(scenario) &&
+  [scenario.correctGround, ...scenario.acceptableGrounds].includes(groundId);
+
 /** A call is `{ answer, groundGiven, freeText, responseId }`; only `answer` is required. */
 const gradeCall = (scenario, { answer, groundGiven, responseId }) => {
-  if (answer === 'object') {
-    return (
-      isObjectionable(scenario) &&
-      [scenario.correctGround, ...scenario.acceptableGrounds].includes(groundGiven)
-    );
-  }
+  if (answer === 'object') return isSustainedGround(scenario, groundGiven);
   return isUnobjectionable(scenario) && (!responseId || scenario.conceptIds.includes(responseId));
 };
 

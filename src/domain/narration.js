@@ -46,7 +46,7 @@ export const getNarrationStep = (bank, round, player, settings) => {
   if (isPaused || ['deciding', 'naming', 'finished'].includes(phase)) return null;
   const line = getItemLines(bank, round, itemIndex)[revealedCount - 1];
   if (phase === 'ruling') return getRulingStep(bank, round, line);
-  const { clientText, contextText } = getBriefing(bank, round, itemIndex);
-  const { speaker, text } = line ?? { speaker: 'Court', text: `${clientText} ${contextText}` };
+  const { briefingText } = getBriefing(bank, round, itemIndex);
+  const { speaker, text } = line ?? { speaker: 'Court', text: briefingText };
   return { speaker, text, event: 'finishLine', ...getLineDelays(phase, text, settings) };
 };

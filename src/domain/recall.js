@@ -1,4 +1,5 @@
 import { splitCites } from './bank';
+import { isSustainedGround } from './grading';
 import {
   COMMON_TOKENS,
   correctWord,
@@ -167,8 +168,7 @@ export const matchGround = (text, grounds) => {
  * wrong when it opens with a sustainable ground or the item's own rule, or lists only sustainable grounds.
  */
 export const readTypedGround = (text, grounds, scenario) => {
-  const isSustainable = (id) =>
-    [scenario.correctGround, ...scenario.acceptableGrounds].includes(id);
+  const isSustainable = (id) => isSustainedGround(scenario, id);
   const matchedId = matchGround(text, grounds);
   if (matchedId === null) {
     const ids = findGroundIds(text, grounds);

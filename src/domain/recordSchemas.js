@@ -8,6 +8,7 @@ import {
   SPEECH_RATE_RANGE,
 } from '../constants/settings';
 import { formatIsoDate, parseIsoDate } from './calendar';
+import { ANSWERS } from './grading';
 import { ROUND_STATUSES } from './round';
 
 // Schemas of the readable records of format 1, which backups and the small storage keys share.
@@ -66,7 +67,7 @@ export const AttemptSchema = v.object({
   scenarioId: Id,
   targetGround: Id,
   scenarioVersion: Count,
-  answer: v.picklist(['object', 'withhold', 'timeout']),
+  answer: v.picklist(ANSWERS),
   groundGiven: v.nullable(Id),
   freeText: v.nullable(v.pipe(v.string(), v.maxLength(MAX_FREE_TEXT_LENGTH))),
   responseId: allowNull(Id),

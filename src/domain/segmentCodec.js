@@ -1,8 +1,8 @@
 import { MODES } from '../constants/modes';
+import { ANSWERS } from './grading';
 import { ROUND_STATUSES } from './round';
 
 // Storage format 1, described in docs/data.md. Tuple positions and codes are released: append only.
-const ANSWERS = ['object', 'withhold', 'timeout'];
 const NO_VALUE = -1;
 const ATTEMPT_DEFAULTS = [undefined, undefined, undefined, NO_VALUE, NO_VALUE, 1, 0, 0, null, null];
 

@@ -59,7 +59,6 @@ export const getBriefing = (bank, round, itemIndex) => {
   return {
     topic: source.topic,
     examinationType: source.examinationType,
-    clientText: `You represent ${source[getRules(round).side]}.`,
-    contextText: source.contextText,
+    briefingText: `You represent ${source[getRules(round).side]}. ${source.contextText}`,
   };
 };

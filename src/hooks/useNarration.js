@@ -10,7 +10,7 @@ export const useNarration = (round, player) => {
   const narrationStatus = useAppStore((state) => state.narrationStatus);
   const hasScreenReader = useAppStore((state) => state.hasScreenReader);
   const isFocused = useIsFocused();
-  const { finishLine, dismissRuling, speakAs, fallBackToText } = useActions();
+  const { finishLine, dismissRuling, speakLine, fallBackToText } = useActions();
 
   const presentStep = useEffectEvent(() => {
     const step = getNarrationStep(bank, round, player, { ...settings, hasScreenReader });
@@ -23,7 +23,7 @@ export const useNarration = (round, player) => {
     };
     const cancelSpeech =
       narrationStatus === 'on'
-        ? speakAs(step.speaker, step.text, {
+        ? speakLine(step.speaker, step.text, {
             onDone: () => scheduleAdvance(step.spokenDelayMs),
             onError: fallBackToText,
           })

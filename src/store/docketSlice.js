@@ -1,9 +1,7 @@
 import { DOCKET_SIZE } from '../constants/modes';
-import { getLocalDay, getNextMidnightMs } from '../domain/calendar';
+import { getLocalDay, getNextMidnightMs, MS_PER_MINUTE } from '../domain/calendar';
 import { addDocket, findDocket } from '../domain/docket';
 import { selectDocketItemIds } from '../domain/docketBuilder';
-
-const MS_PER_MINUTE = 60000;
 
 export const createDocketSlice = ({ set, get, clock, random }) => {
   const buildDocketIfMissing = () => {

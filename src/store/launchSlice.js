@@ -3,14 +3,14 @@ import { indexBank } from '../domain/bank';
 import { EMPTY_DOCKET_STATE } from '../domain/docket';
 import { deriveHistory, reconcileRounds } from '../domain/round';
 
-const runOnce = (runTask) => {
+const memoizeTask = (runTask) => {
   let result;
   return () => (result ??= runTask());
 };
 
 /** Launch has two stages: the settings before the first screen, the bank and history after it. */
 export const createLaunchSlice = ({ set, get, storageService, tabLock, loadBankContent }) => {
-  const loadSettings = runOnce(async () => {
+  const loadSettings = memoizeTask(async () => {
     await tabLock.acquireLock(() => set({ isTabBlocked: true }));
     const settings = await storageService.loadSettings();
     set({ isTabBlocked: false, settings: settings ?? DEFAULT_SETTINGS });
@@ -25,7 +25,7 @@ export const createLaunchSlice = ({ set, get, storageService, tabLock, loadBankC
     return { ...deriveHistory(rounds), docketState: docketState ?? EMPTY_DOCKET_STATE };
   };
 
-  const loadContent = runOnce(async () => {
+  const loadContent = memoizeTask(async () => {
     await loadSettings();
     const [bank, history] = await Promise.all([
       loadBankContent()

@@ -1,3 +1,4 @@
+import { formatIsoTime } from '../domain/calendar';
 import { addCompletedDays, EMPTY_DOCKET_STATE } from '../domain/docket';
 import { abandonRound, deriveHistory, hasAttempts, isOpen } from '../domain/round';
 import { replayAttempts } from '../domain/scheduling';
@@ -26,7 +27,7 @@ export const createProgressSlice = ({ set, get, storageService, clock }) => ({
   updateSettings: (changes) => get().commitState({ settings: { ...get().settings, ...changes } }),
 
   acceptDisclaimer: () =>
-    get().updateSettings({ disclaimerAcceptedAt: new Date(clock.getNowMs()).toISOString() }),
+    get().updateSettings({ disclaimerAcceptedAt: formatIsoTime(clock.getNowMs()) }),
 
   /** Inserts or replaces `round`. Its new attempts join the log and the statistics. */
   saveRound: (round) => {

@@ -41,7 +41,7 @@ export const createSpeechSlice = ({ set, get, speechEngine, device }) => {
     },
 
     /** Speaks `text` in the voice of `speaker`, and returns the function that cancels it. */
-    speakAs: (speaker, text, callbacks) => {
+    speakLine: (speaker, text, callbacks) => {
       const { voices, settings } = get();
       const voice = assignVoices(voices, settings.voiceBySpeaker)[speaker];
       return speechService.speakText(text, { ...voice, rate: settings.speechRate, ...callbacks });

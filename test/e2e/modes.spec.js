@@ -110,7 +110,7 @@ test('Respond gives the words to say on a clean item, and the cure on an objecti
   const pool = Object.keys(bank.responseChoices).map((id) => bank.scenariosById.get(id));
   const admissible = pool.find(({ correctGround }) => !correctGround);
   const inadmissible = pool.find(({ correctGround }) => correctGround);
-  const respondTo = async ({ id, conceptIds, targetGround, proponent }) => {
+  const chooseResponse = async ({ id, conceptIds, targetGround, proponent }) => {
     const conceptId =
       bank.responseChoices[id].find((choice) => conceptIds.includes(choice)) ??
       bank.responseChoices[id][0];
@@ -123,11 +123,11 @@ test('Respond gives the words to say on a clean item, and the cure on an objecti
     await page.getByRole('button', { name: bank.conceptsById.get(conceptId).responseText }).click();
   };
   await openRoundOf(page, 'respond', [admissible, inadmissible]);
-  await respondTo(admissible);
+  await chooseResponse(admissible);
   await expect(getRuling(page)).toContainText('Right response');
   await expect(getRuling(page)).toContainText(admissible.responseText);
   await tapButton(page, 'Next');
-  await respondTo(inadmissible);
+  await chooseResponse(inadmissible);
   await expect(getRuling(page)).toContainText('Should have withdrawn');
   await expect(getRuling(page)).toContainText(inadmissible.cureText);
 });

@@ -11,7 +11,7 @@ import {
 } from '../support/storeDriver';
 import { createManualClock, MS_PER_DAY } from '../support/testServices';
 
-const launchAt = (isoTime) => launchApp({ clock: createManualClock(Date.parse(isoTime)) });
+const launchAtTime = (isoTime) => launchApp({ clock: createManualClock(Date.parse(isoTime)) });
 
 const changeClock = (app, { dayCount = 0, timeZone = app.clock.timeZone }) => {
   Object.assign(app.clock, { nowMs: app.clock.nowMs + dayCount * MS_PER_DAY, timeZone });
@@ -38,7 +38,7 @@ test.each([
 test.each(['2027-03-13T18:00:00Z', '2027-11-06T18:00:00Z'])(
   'a streak from %s grows across daylight saving',
   async (isoTime) => {
-    const app = await launchAt(isoTime);
+    const app = await launchAtTime(isoTime);
     for (const expectedStreak of [1, 2, 3]) {
       await completeDocket(app);
       expect(getCurrentStreak(app)).toBe(expectedStreak);
@@ -59,7 +59,7 @@ test('a streak lasts through the next day, and a missed day resets it', async ()
 });
 
 test('travel east and back west keeps each docket, the streak and past dates', async () => {
-  const app = await launchAt('2027-01-08T02:00:00Z');
+  const app = await launchAtTime('2027-01-08T02:00:00Z');
   await completeDocket(app);
   const homeDocket = getCurrentDocket(app);
   changeClock(app, { timeZone: 'Europe/London' });
@@ -93,7 +93,7 @@ test('answers given after the clock is set back replay in the order given', asyn
 });
 
 test('a docket finished after midnight counts for its own date', async () => {
-  const app = await launchAt('2027-01-08T05:55:00Z');
+  const app = await launchAtTime('2027-01-08T05:55:00Z');
   await app.state.startDocket();
   answerItem(app);
   changeClock(app, { dayCount: 1 / 24 });

@@ -14,10 +14,10 @@ import {
 } from '../support/storeDriver';
 import { START_MS } from '../support/testServices';
 
-const launchFrom = (entries) => launchApp({ storage: createMemoryStorage({ entries }) });
+const launchFromEntries = (entries) => launchApp({ storage: createMemoryStorage({ entries }) });
 
 const launchSample = (attemptCount, dayCount, settings) =>
-  launchFrom(
+  launchFromEntries(
     createStorageEntries({
       settings,
       rounds: createSampleRounds({
@@ -71,7 +71,7 @@ const FAULTS = {
 
 describe.each(OPERATIONS)('%s', (operationName, answerCount, runOperation) => {
   const runWithFault = async (entries, getFault) => {
-    const app = await launchFrom(entries);
+    const app = await launchFromEntries(entries);
     app.storage.callCount = 0;
     app.storage.getFault = ({ callIndex }) => getFault(callIndex);
     await runOperation(app);
@@ -85,7 +85,7 @@ describe.each(OPERATIONS)('%s', (operationName, answerCount, runOperation) => {
       const entries = await createInitialEntries(answerCount);
       const referenceApp = await runWithFault(entries, () => null);
       const outcomes = {
-        before: getProgress(await launchFrom(entries)),
+        before: getProgress(await launchFromEntries(entries)),
         after: getProgress(referenceApp),
       };
       const getOutcomeName = (app) =>

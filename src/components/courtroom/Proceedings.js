@@ -14,13 +14,12 @@ const Proceedings = ({ round, player: { itemIndex, phase }, lines }) => {
   const bank = useBank();
   const isSpoken = useAppStore((state) => state.narrationStatus !== 'off');
   const { finishLine } = useActions();
-  const { topic, examinationType, clientText, contextText } = getBriefing(bank, round, itemIndex);
+  const { topic, examinationType, briefingText } = getBriefing(bank, round, itemIndex);
   const isHearing = round.mode === 'hearing';
   const itemCount = round.itemIds.length;
   const ratio = isHearing
     ? lines.length / getRecordLines(bank, round, itemCount).length
     : itemIndex / itemCount;
-  const briefingText = `${clientText} ${contextText}`;
 
   const lastLine = lines.at(-1);
   const lineText = lastLine && `${SPEAKER_ROLE_LABELS[lastLine.speaker]}: ${lastLine.text}`;

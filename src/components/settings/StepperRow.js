@@ -12,7 +12,7 @@ const StepperRow = ({
   formatValue,
   onChange,
 }) => {
-  const changeBy = (delta) =>
+  const stepValue = (delta) =>
     onChange(Math.min(maximum, Math.max(minimum, Number((value + delta).toFixed(2)))));
   return (
     <ListRow title={title} detail={detail}>
@@ -23,7 +23,7 @@ const StepperRow = ({
           label={`Decrease ${(detail ?? title).toLowerCase()}`}
           isRepeatable
           isDisabled={value <= minimum}
-          onPress={() => changeBy(-step)}
+          onPress={() => stepValue(-step)}
         />
         <AppText aria-live="polite" variant="smallStrong" style={styles.value}>
           {formatValue(value)}
@@ -34,7 +34,7 @@ const StepperRow = ({
           label={`Increase ${(detail ?? title).toLowerCase()}`}
           isRepeatable
           isDisabled={value >= maximum}
-          onPress={() => changeBy(step)}
+          onPress={() => stepValue(step)}
         />
       </View>
     </ListRow>

@@ -2,7 +2,7 @@ import { encodeSegment } from '../../domain/segmentCodec';
 import { indexById } from '../../utils/collections';
 import { SEGMENT_KEY_PREFIX } from './storageKeys';
 
-// A segment's size is estimated in attempts. A round's header weighs two, and so does long text.
+// A segment's size is estimated in attempts. Round headers and free text add to it.
 const SEGMENT_CAPACITY = 600;
 const ROUND_HEADER_WEIGHT = 2;
 const TEXT_LENGTH_PER_WEIGHT = 30;
